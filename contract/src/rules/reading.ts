@@ -1,0 +1,3 @@
+/** What came of reading something typed: its value, or a message that names the problem. */
+export type Reading<Value> =
+  {value: Value; problem?: undefined} | {value?: undefined; problem: string};

@@ -1,0 +1,42 @@
+import {splitGraphemes} from 'unicode-segmenter/grapheme';
+
+// eslint-disable-next-line no-control-regex
+const CONTROLS = /[\0-\x08\x0e-\x1f\x7f-\x9f]/g;
+// U+2800, the empty Braille cell, draws nothing but is not classed as ignorable.
+const INVISIBLE = /^[\p{Default_Ignorable_Code_Point}\u2800]+$/u;
+const BLANK = /^[\s\p{Default_Ignorable_Code_Point}\u2800]+$/u;
+
+/** Splits text into graphemes, with LF line ends and nothing blank at either end. */
+export const toCharacters = (text: string): string[] => {
+  const characters = [
+    ...splitGraphemes(text.replace(CONTROLS, '').replace(/\r\n?/g, '\n')),
+  ];
+  const isInk = (character: string) => !BLANK.test(character);
+  return characters.slice(
+    characters.findIndex(isInk),
+    characters.findLastIndex(isInk) + 1,
+  );
+};
+
+export const countVisible = (characters: string[]): number =>
+  characters.filter(character => !INVISIBLE.test(character)).length;
+
+/** The one counter of the app and the server. A family emoji is 1. */
+export const countCharacters = (text: string): number =>
+  countVisible(toCharacters(text));
+
+/** Whether a reader would take two names for the same, whatever their case, width or spacing. */
+export const looksTheSame = (left: string, right: string): boolean => {
+  const skeleton = (name: string) =>
+    [...name.normalize('NFKC').toLowerCase()]
+      .filter(point => !BLANK.test(point))
+      .join('');
+  return skeleton(left) === skeleton(right);
+};
+
+/** The start of a text on one line, never cut inside a character. */
+export const excerptOf = (text: string, length: number): string => {
+  const characters = toCharacters(text.replace(/\s+/g, ' '));
+  const start = characters.slice(0, length).join('');
+  return characters.length > length ? `${start.trimEnd()}…` : start;
+};

@@ -1,0 +1,83 @@
+import {z} from 'zod';
+import {NOTIFICATION_TYPES} from '../vocabulary';
+import {count, id, listOf, pageQuery, position, timestamp} from './fields';
+
+export const notification = z.object({
+  id,
+  seq: count.describe(
+    "Rises with each of the account's events, also across a restore from backup",
+  ),
+  type: z.enum(NOTIFICATION_TYPES),
+  questionId: id.nullable(),
+  answerId: id.nullable(),
+  actorId: id
+    .nullable()
+    .describe('Who caused it; null for an administrator or a withdrawn user'),
+  title: z.string(),
+  body: z.string(),
+  read: z.boolean(),
+  createdAt: timestamp,
+});
+export type Notification = z.output<typeof notification>;
+
+const NOT_A_SEQ = 'A seq is a whole number.';
+const seq = z.int(NOT_A_SEQ).nonnegative(NOT_A_SEQ);
+
+export const readMark = z
+  .object({
+    ids: listOf(
+      id,
+      {min: 0, max: 200},
+      'Give up to 200 notification ids.',
+    ).optional(),
+    upToSeq: seq.optional(),
+    questionId: id.optional(),
+    type: z
+      .enum(NOTIFICATION_TYPES, 'That is not a type of notification.')
+      .optional(),
+  })
+  .describe('Marks the notifications that match every field given')
+  .refine(mark => Object.values(mark).some(filter => filter !== undefined), {
+    path: ['ids'],
+    error: 'Give ids, upToSeq, questionId or type.',
+  });
+export type ReadMark = z.output<typeof readMark>;
+
+const NOT_A_TOKEN = 'A push token has 1 to 512 characters.';
+
+export const pushRegistration = z.object({
+  token: z.string(NOT_A_TOKEN).min(1, NOT_A_TOKEN).max(512, NOT_A_TOKEN),
+  platform: z.enum(['android', 'ios'], 'A platform is android or ios.'),
+  appVersion: z
+    .string("Give the app's version.")
+    .max(64, 'A version has at most 64 characters.'),
+});
+export type PushRegistration = z.output<typeof pushRegistration>;
+
+export const eventsQuery = pageQuery.extend({after: position(NOT_A_SEQ)});
+
+export const phoneFrame = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('hello'),
+    session: z.string(),
+    pushToken: z.string().nullish(),
+    after: seq.nullish(),
+  }),
+  z.object({type: z.literal('ping')}),
+]);
+export type PhoneFrame = z.output<typeof phoneFrame>;
+
+export type ServerFrame =
+  | {type: 'ready'; seq: number}
+  | {type: 'event'; event: Notification}
+  | {type: 'pong'};
+
+export const STREAM_PATH = '/push/stream';
+
+export const STREAM_CLOSE = {
+  badFrame: 4400,
+  signedOut: 4401,
+  unknownPushToken: 4403,
+  noHello: 4408,
+  rateLimited: 4429,
+} as const;

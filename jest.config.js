@@ -1,0 +1,40 @@
+const transformOnly = packages => [`node_modules/(?!(${packages.join('|')}))`];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'server',
+      roots: ['<rootDir>/contract', '<rootDir>/server'],
+      testMatch: ['**/*.test.ts'],
+      transform: {
+        '\\.[jt]s$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: [
+              ['@babel/preset-env', {targets: {node: 'current'}}],
+              '@babel/preset-typescript',
+            ],
+          },
+        ],
+      },
+      transformIgnorePatterns: transformOnly(['jose']),
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      roots: ['<rootDir>/__tests__'],
+      testMatch: ['**/*.test.ts?(x)'],
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+      transformIgnorePatterns: transformOnly([
+        '@react-native',
+        'react-native',
+        '@react-navigation',
+        '@shopify/flash-list',
+        'react-error-boundary',
+        'jose',
+      ]),
+    },
+  ],
+};
