@@ -1,0 +1,6 @@
+module.exports = {
+  dependencies: {
+    // Icons are drawn as text in one font from src/assets/fonts. Linking would add every other icon font to the iOS app.
+    'react-native-vector-icons': {platforms: {android: null, ios: null}},
+  },
+};
