@@ -1,3 +1,4 @@
+const ESM_ONLY = ['jose', 'p-limit', 'yocto-queue'];
 const transformOnly = packages => [`node_modules/(?!(${packages.join('|')}))`];
 
 module.exports = {
@@ -19,7 +20,7 @@ module.exports = {
           },
         ],
       },
-      transformIgnorePatterns: transformOnly(['jose']),
+      transformIgnorePatterns: transformOnly(ESM_ONLY),
     },
     {
       displayName: 'app',
@@ -33,7 +34,7 @@ module.exports = {
         '@react-navigation',
         '@shopify/flash-list',
         'react-error-boundary',
-        'jose',
+        ...ESM_ONLY,
       ]),
     },
   ],

@@ -36,7 +36,7 @@ export const LIMITS = {
   jsonDepth: 8,
   frameBytes: 4096,
   imageBytes: 5 * 1024 * 1024,
-  imagePixels: 50_000_000,
+  imagePixels: 25_000_000,
   imageSide: 1600,
   /** UTF-16 units behind one visible character. The longest emoji takes 15. */
   characterUnits: 32,

@@ -366,6 +366,11 @@ export const ROUTES = {
     access: 'admin',
     body: reports.reportTarget,
   },
+  'GET /admin/questions/:id/image': {
+    summary: "Get a question's image, hidden or not",
+    access: 'admin',
+    reply: 'jpeg',
+  },
   'POST /admin/questions/:id/hide': {
     summary: 'Hide a question and resolve its reports',
     access: 'admin',

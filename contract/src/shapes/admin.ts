@@ -94,6 +94,7 @@ export const reportCase = reportTarget.extend({
   status: caseStatus,
   author: person,
   currentText: z.string(),
+  imageUrl: z.string().nullable(),
   hiddenReason: z
     .string()
     .nullable()

@@ -1,0 +1,56 @@
+import {resolve} from 'node:path';
+import {z} from 'zod';
+
+const whole = (max: number, message: string) =>
+  z.coerce.number(message).int(message).min(0, message).max(max, message);
+
+export const storeSettings = z.object({
+  DATA_DIR: z
+    .string()
+    .default('./data')
+    .transform(directory => resolve(directory)),
+});
+
+export const serverSettings = storeSettings.extend({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: whole(65_535, 'must be a port number, such as 8787').default(8787),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    hostname: /./,
+    error: 'must name your mail server, such as smtp://127.0.0.1:2525',
+  }),
+  MAIL_FROM: z
+    .string('must be the sender of sign-in codes, such as codes@example.org')
+    .regex(/^([^<>\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/),
+  GOOGLE_CLIENT_IDS: z
+    .string()
+    .default('')
+    .transform(list => list.match(/[^\s,]+/g) ?? []),
+  TRUST_PROXY: whole(
+    10,
+    'must be the number of proxies in front of the server, such as 1',
+  ).default(0),
+  RATE_LIMIT_FACTOR: z.coerce
+    .number('must be a number, 1 or more')
+    .min(1)
+    .default(1),
+});
+
+/** Reads the environment, where an empty value means unset. Throws with a line for each wrong setting. */
+export const readSettings = <Schema extends z.ZodObject>(
+  schema: Schema,
+): z.output<Schema> => {
+  const given = Object.keys(schema.shape).map(name => [
+    name,
+    process.env[name]?.trim() || undefined,
+  ]);
+  const result = schema.safeParse(Object.fromEntries(given));
+  if (!result.success) {
+    throw new Error(
+      result.error.issues
+        .map(({path, message}) => `${path.join()} ${message}.`)
+        .join('\n'),
+    );
+  }
+  return result.data;
+};

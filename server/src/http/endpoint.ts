@@ -1,0 +1,71 @@
+import {splitRoute, type Route} from '@running-q/contract';
+import {ROUTES, type RouteSpec} from '@running-q/contract/routes';
+import {authenticate, findViewer, type Viewer} from '../accounts/sessions';
+import type {Services} from '../services';
+import {rowId} from '../store/sql';
+import type {Tx} from '../store/store';
+import {admit, bearerToken} from './access';
+import {isMultipart, NO_BODY, readBody} from './body';
+import type {Jpeg} from './handlers';
+import {attemptOf, onlyOnce} from './idempotency';
+import {clientOf} from './rateLimits';
+import {jpegReply, jsonReply, responder} from './replies';
+import {validate, validateBody} from './validate';
+
+/** Puts a handler behind all that its route's entry in the contract asks for. */
+export const endpoint = (
+  services: Services,
+  route: Route,
+  handle: (incoming: never) => unknown,
+) => {
+  const {store, limits, log, trustedProxies} = services;
+  const spec: RouteSpec = ROUTES[route];
+  const {method, path} = splitRoute(route);
+  const isWrite = method !== 'GET';
+  const idName = /:(\w+)/.exec(path)?.[1];
+
+  return responder(log, route, async ({req, env: {incoming: request}}) => {
+    const token = bearerToken(request.headers.authorization);
+    const viewer =
+      spec.access === 'visitor'
+        ? null
+        : admit(authenticate(services, token), spec, isWrite);
+
+    const isUpload = spec.upload !== undefined && isMultipart(request);
+    if (viewer && isWrite) {
+      limits.take(isUpload ? 'uploadsByUser' : 'writesByUser', viewer.id);
+    }
+
+    const id = idName && rowId(req.param(idName) ?? '');
+    const query = spec.query && validate(spec.query, req.query());
+    const raw = spec.body ? await readBody(request, isUpload) : NO_BODY;
+    const given = spec.body && (await validateBody(spec, raw));
+
+    const write = (work: (tx: Tx, writer: Viewer) => unknown) => {
+      const key = method === 'POST' && request.headers['idempotency-key'];
+      const attempt = key && attemptOf(String(key), req.path, raw);
+      return store.write(tx => {
+        // A suspension, a withdrawal or a change of rank may have come first.
+        const writer = admit(findViewer(tx, token, tx.now), spec, isWrite);
+        return attempt
+          ? onlyOnce(tx, writer.id, attempt, () => work(tx, writer))
+          : work(tx, writer);
+      });
+    };
+
+    const client = () => clientOf(request, trustedProxies);
+    // The schemas above make this the Incoming<R> that Handlers promised.
+    const result = await handle({
+      viewer,
+      id,
+      query,
+      body: given?.body,
+      image: given?.image,
+      client,
+      write,
+    } as never);
+    return spec.reply === 'jpeg'
+      ? jpegReply(result as Jpeg)
+      : jsonReply(result);
+  });
+};

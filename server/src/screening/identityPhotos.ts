@@ -1,0 +1,81 @@
+import {ApiError} from '@running-q/contract';
+import type {Viewer} from '../accounts/sessions';
+import {audit} from '../moderation/audit';
+import {notifyOfScreening} from '../push/notify';
+import type {Services} from '../services';
+import {found, sql} from '../store/sql';
+import type {Tx} from '../store/store';
+import {viewApplication} from './applications';
+import {decidable, discardPhoto, standingOf, type Standing} from './standing';
+
+const updatePhoto = sql`UPDATE applications SET id_image_key = @key, reason = @reason WHERE id = @id`;
+
+export const replacePhoto = (
+  tx: Tx,
+  viewer: Viewer,
+  applicationId: number,
+  key: string,
+) => {
+  const {userId, status, photoKey} = standingOf(tx, applicationId);
+  if (userId !== viewer.id) {
+    throw new ApiError('not_found');
+  }
+  if (status !== 'pending') {
+    throw new ApiError('already_decided');
+  }
+  tx.run(updatePhoto, {id: applicationId, key, reason: null});
+  discardPhoto(tx, photoKey);
+  return viewApplication(tx, applicationId);
+};
+
+const askForPhoto = (
+  tx: Tx,
+  {id, userId, photoKey}: Standing,
+  reason: string,
+) => {
+  tx.run(updatePhoto, {id, key: null, reason});
+  discardPhoto(tx, photoKey);
+  notifyOfScreening(tx, userId, {outcome: 'photo_needed', reason});
+};
+
+/** Spares the applicant a rejection, and its wait, over a blurred photo. */
+export const requestPhoto = (
+  tx: Tx,
+  admin: Viewer,
+  applicationId: number,
+  reason: string,
+) => {
+  askForPhoto(tx, decidable(tx, admin, applicationId), reason);
+  audit(tx, admin, 'request_photo', {type: 'application', id: applicationId});
+  return viewApplication(tx, applicationId);
+};
+
+/** Returns the photo's key, which only a pending application has. */
+export const recordPhotoView = (
+  tx: Tx,
+  admin: Viewer,
+  applicationId: number,
+): string => {
+  const key = found(standingOf(tx, applicationId).photoKey);
+  audit(tx, admin, 'view_id_image', {type: 'application', id: applicationId});
+  return key;
+};
+
+const selectPhotos = sql<{
+  id: number;
+  key: string;
+}>`SELECT id, id_image_key AS key FROM applications WHERE id_image_key NOTNULL`;
+
+const PHOTO_LOST =
+  'Identity photos are never backed up, and the server no longer has yours. Please send it again.';
+
+/** After a restore from backup, every pending application has lost its photo. */
+export const askAgainForMissingPhotos = async ({store, files}: Services) => {
+  const onDisk = new Set(files.keys('identity'));
+  const missing = store.all(selectPhotos).filter(({key}) => !onDisk.has(key));
+  await Promise.all(
+    missing.map(({id}) =>
+      store.write(tx => askForPhoto(tx, standingOf(tx, id), PHOTO_LOST)),
+    ),
+  );
+};

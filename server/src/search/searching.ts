@@ -1,0 +1,85 @@
+import {
+  ApiError,
+  LIMITS,
+  type Profile,
+  type QuestionRow,
+  type SearchQuery,
+} from '@running-q/contract';
+import type {Member, MembersQuery} from '@running-q/contract/admin';
+import type {Viewer} from '../accounts/sessions';
+import {MEMBER_JSON} from '../moderation/members';
+import {PROFILE_JSON} from '../people/profiles';
+import {QUESTION_ROW_JSON} from '../questions/lists';
+import type {Reader} from '../store/connection';
+import {EMPTY_PAGE, jsonPage, PAGE_LIMIT, type Keyed} from '../store/page';
+import {sql} from '../store/sql';
+import {notBlocked, QUESTION_LISTED} from '../visibility';
+import type {Group} from './indexing';
+import {toMatch, wordsOf} from './tokens';
+
+const searchWords = (typed: string) => {
+  const words = wordsOf(typed);
+  if (words.length > LIMITS.searchWords) {
+    throw ApiError.invalid({
+      q: `Search for at most ${LIMITS.searchWords} words.`,
+    });
+  }
+  return words;
+};
+
+// Numbers are bound as REAL, and FTS5 seeks only to an INTEGER rowid.
+const MATCHES_BEFORE_CURSOR =
+  's.tokens MATCH @match AND s.rowid < CAST(@before AS INTEGER)';
+
+const selectQuestions = sql<Keyed<QuestionRow>>`
+  SELECT q.id, ${QUESTION_ROW_JSON}
+  FROM question_search s
+  CROSS JOIN questions q ON q.id = s.rowid
+  CROSS JOIN users u ON u.id = q.author_id
+  WHERE ${MATCHES_BEFORE_CURSOR} AND ${QUESTION_LISTED}
+  ORDER BY s.rowid DESC ${PAGE_LIMIT}`;
+
+const selectPeople = <Item>(json: string, condition: string) => sql<
+  Keyed<Item>
+>`
+  SELECT u.id, ${json}
+  FROM people_search s
+  CROSS JOIN users u ON u.id = s.rowid
+  CROSS JOIN profiles p ON p.user_id = u.id
+  WHERE ${MATCHES_BEFORE_CURSOR} AND ${condition}
+  ORDER BY s.rowid DESC ${PAGE_LIMIT}`;
+
+const selectAnswerers = selectPeople<Profile>(PROFILE_JSON, notBlocked('u.id'));
+const selectMembers = selectPeople<Member>(MEMBER_JSON, 'TRUE');
+
+const matchPeople = (words: string[][], group: Group) =>
+  toMatch(words, [group]);
+
+export const search = (
+  db: Reader,
+  viewer: Viewer,
+  {type, q, category, cursor}: SearchQuery,
+) => {
+  const words = searchWords(q);
+  if (words.length === 0) {
+    return EMPTY_PAGE;
+  }
+  return type === 'answerers'
+    ? jsonPage(db, selectAnswerers, {
+        viewer: viewer.id,
+        cursor,
+        match: matchPeople(words, 'ranked'),
+      })
+    : jsonPage(db, selectQuestions, {
+        viewer: viewer.id,
+        cursor,
+        match: toMatch(words, category ? [category] : []),
+      });
+};
+
+/** For administrators. With no words it lists the whole group. */
+export const searchMembers = (db: Reader, {q, group, cursor}: MembersQuery) =>
+  jsonPage(db, selectMembers, {
+    cursor,
+    match: matchPeople(searchWords(q), group ?? 'member'),
+  });

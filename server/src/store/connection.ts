@@ -1,0 +1,58 @@
+import Database from 'better-sqlite3';
+import {migrate} from './migrate';
+import type {Sql} from './sql';
+
+export const openDatabase = (file: string): Database.Database => {
+  const database = new Database(file);
+  try {
+    // FULL syncs the log at each commit, so that an acknowledged write survives a power cut.
+    database.pragma('synchronous = FULL');
+    database.pragma('fullfsync = ON');
+    database.pragma('foreign_keys = ON');
+    database.pragma('secure_delete = ON');
+    database.pragma('temp_store = MEMORY');
+    migrate(database);
+    database.pragma('journal_mode = WAL');
+    return database;
+  } catch (error) {
+    database.close();
+    throw error;
+  }
+};
+
+/** Runs statements, preparing each once. A statement is always read through the same method. */
+export class Reader {
+  readonly database: Database.Database;
+  private readonly statements = new Map<Sql<unknown>, Database.Statement>();
+
+  constructor(database: Database.Database) {
+    this.database = database;
+  }
+
+  get<Row>(statement: Sql<Row>, params: object = {}) {
+    return this.prepared(statement).get(params) as Row | undefined;
+  }
+
+  all<Row>(statement: Sql<Row>, params: object = {}) {
+    return this.prepared(statement).all(params) as Row[];
+  }
+
+  /** The first column of the first row. */
+  value<Value>(statement: Sql<Value>, params: object = {}) {
+    return this.prepared(statement).pluck().get(params) as Value | undefined;
+  }
+
+  /** Rows as arrays, which cost less than objects. */
+  tuples<Row extends unknown[]>(statement: Sql<Row>, params: object = {}) {
+    return this.prepared(statement).raw().all(params) as Row[];
+  }
+
+  protected prepared(statement: Sql<unknown>) {
+    let prepared = this.statements.get(statement);
+    if (!prepared) {
+      prepared = this.database.prepare(statement.text);
+      this.statements.set(statement, prepared);
+    }
+    return prepared;
+  }
+}

@@ -1,0 +1,121 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import type {Database} from 'better-sqlite3';
+import {errorCode} from '../errorCode';
+import {isoTime, type Clock} from '../time';
+import {Reader} from './connection';
+import type {Sql} from './sql';
+
+/** What a write sets in motion outside the database. Nobody hears of it before the commit. */
+export type Effect =
+  | {type: 'notified'; userId: number}
+  | {type: 'signedOut'; userId: number; session: string}
+  | {type: 'pushTokenMoved'; userId: number; session: string}
+  | {type: 'identityPhotoDiscarded'; key: string};
+
+/** One write's view of the store. */
+export class Tx extends Reader {
+  now = '';
+  effects: Effect[] = [];
+
+  /** Returns how many rows changed. */
+  run(statement: Sql, params: object = {}): number {
+    return this.prepared(statement).run(params).changes;
+  }
+
+  /** Returns the new row's id. */
+  insert(statement: Sql, params: object): number {
+    return Number(this.prepared(statement).run(params).lastInsertRowid);
+  }
+
+  afterCommit(effect: Effect) {
+    this.effects.push(effect);
+  }
+}
+
+type Write = {
+  /** Runs the work, and returns what to do once it is durable. */
+  apply: () => () => void;
+  reject: (error: unknown) => void;
+};
+
+const LOCK_RETRY_MS = 25;
+const LOCK_RETRIES = 100;
+
+/**
+ * Reads run at once. Writes that arrive together share one commit, and so one sync to disk. Each has
+ * its own savepoint, so a refusal undoes only itself, and none is answered before it is durable.
+ */
+export class Store extends Reader {
+  private readonly clock: Clock;
+  private readonly tx: Tx;
+  private readonly atomically;
+  private readonly listeners: ((effect: Effect) => void)[] = [];
+  private waiting: Write[] = [];
+
+  constructor(database: Database, clock: Clock) {
+    super(database);
+    this.clock = clock;
+    this.tx = new Tx(database);
+    // Nested, it becomes a savepoint.
+    this.atomically = database.transaction((work: () => unknown) => work());
+    // SQLite's own wait for a lock would hold up every read, so commit() does the waiting.
+    database.pragma('busy_timeout = 1');
+  }
+
+  /** A listener must not throw: the write that it hears of is already committed. */
+  onEffect(listener: (effect: Effect) => void) {
+    this.listeners.push(listener);
+  }
+
+  write<Result>(work: (tx: Tx) => Result): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const apply = () => {
+        const effects: Effect[] = [];
+        this.tx.effects = effects;
+        this.tx.now = isoTime(this.clock());
+        const result = this.atomically(() => work(this.tx)) as Result;
+        return () => {
+          effects.forEach(effect =>
+            this.listeners.forEach(listener => listener(effect)),
+          );
+          resolve(result);
+        };
+      };
+      if (this.waiting.push({apply, reject}) === 1) {
+        setImmediate(() => this.commit());
+      }
+    });
+  }
+
+  private async commit() {
+    for (let retries = 0; ; retries++) {
+      try {
+        const endings = this.atomically.immediate(() =>
+          this.waiting.map(write => this.attempt(write)),
+        ) as (() => void)[];
+        this.waiting = [];
+        return endings.forEach(end => end());
+      } catch (error) {
+        if (
+          !errorCode(error).startsWith('SQLITE_BUSY') ||
+          retries === LOCK_RETRIES
+        ) {
+          return this.waiting.splice(0).forEach(write => write.reject(error));
+        }
+      }
+      await sleep(LOCK_RETRY_MS);
+    }
+  }
+
+  private attempt(write: Write) {
+    try {
+      return write.apply();
+    } catch (error) {
+      // A full disk rolls back the whole transaction, and with it the writes before this one.
+      if (!this.database.inTransaction) {
+        throw error;
+      }
+      return () => write.reject(error);
+    }
+  }
+}
