@@ -9,20 +9,30 @@ export type Mailer = {
 /** Short enough that a silent mail server fails before the app stops waiting. */
 const TIMEOUT = 10 * SECOND;
 
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
 export const smtpMailer = (
   url: string,
   from: string,
   timeout = TIMEOUT,
 ): Mailer => {
-  // Given a URL, nodemailer takes its options from the query alone.
   const server = new URL(url);
-  for (const option of [
-    'dnsTimeout',
-    'connectionTimeout',
-    'greetingTimeout',
-    'socketTimeout',
-  ]) {
-    server.searchParams.set(option, String(timeout));
+  const isLocal = LOOPBACK.test(server.hostname);
+  const defaults = {
+    dnsTimeout: timeout,
+    connectionTimeout: timeout,
+    greetingTimeout: timeout,
+    socketTimeout: timeout,
+    // A password never crosses a network in the clear.
+    requireTLS: !isLocal && server.password !== '',
+    // A relay on this machine usually has a self-signed certificate.
+    'tls.rejectUnauthorized': !isLocal,
+  };
+  // Given a URL, nodemailer takes its options from the query alone. The operator's own win.
+  for (const [option, value] of Object.entries(defaults)) {
+    if (!server.searchParams.has(option)) {
+      server.searchParams.set(option, String(value));
+    }
   }
   const transport = createTransport(server.href);
 

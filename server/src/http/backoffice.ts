@@ -27,6 +27,11 @@ export const backoffice = (root: string) =>
         },
       }),
     )
+    .use((context, next) => {
+      // The files are small, and serveStatic throws on a range past their end.
+      context.req.raw.headers.delete('Range');
+      return next();
+    })
     .get('/', context => context.redirect('/backoffice/'))
     .get(
       '/assets/*',

@@ -1,8 +1,7 @@
 import type {IncomingMessage} from 'node:http';
-import {buffer} from 'node:stream/consumers';
 import {ApiError, LIMITS} from '@running-q/contract';
 import busboy from 'busboy';
-import getRawBody, {type RawBodyError} from 'raw-body';
+import {BodyMemory} from './bodyMemory';
 
 /** A request's bytes, within the limits but not yet understood. */
 export type RawBody = {json: Buffer; image: Buffer | null};
@@ -28,29 +27,42 @@ const incomplete = () =>
     request: "The request didn't arrive whole. Please send it again.",
   });
 
-const readBytes = (
+const readBytes = async (
   request: IncomingMessage,
+  memory: BodyMemory,
   limit: number,
   tooLarge: () => ApiError,
-) =>
-  getRawBody(request, {limit, length: request.headers['content-length']}).catch(
-    (error: RawBodyError) => {
-      throw error.type === 'entity.too.large' ? tooLarge() : incomplete();
-    },
-  );
+) => {
+  if (Number(request.headers['content-length']) > limit) {
+    throw tooLarge();
+  }
+  const chunks: Buffer[] = [];
+  try {
+    // The connection has to outlive a refusal, in order to carry it.
+    for await (const chunk of request.iterator({destroyOnReturn: false})) {
+      if (memory.take(chunk.length) > limit) {
+        throw tooLarge();
+      }
+      chunks.push(chunk);
+    }
+  } catch (error) {
+    throw error instanceof ApiError ? error : incomplete();
+  }
+  return Buffer.concat(chunks);
+};
 
 const splitParts = (request: IncomingMessage, bytes: Buffer) =>
-  new Promise<Map<string, Buffer | Promise<Buffer>>>((resolve, reject) => {
-    const parts = new Map<string, Buffer | Promise<Buffer>>();
+  new Promise<Map<string, Buffer[]>>((resolve, reject) => {
+    const parts = new Map<string, Buffer[]>();
     busboy({
       headers: request.headers,
       limits: {parts: 4, fieldSize: LIMITS.jsonBytes + 1},
     })
-      .on('field', (name, value) => parts.set(name, Buffer.from(value ?? '')))
+      .on('field', (name, value) => parts.set(name, [Buffer.from(value ?? '')]))
       .on('file', (name, file) => {
-        const content = buffer(file);
-        content.catch(reject);
-        parts.set(name, content);
+        const chunks: Buffer[] = [];
+        parts.set(name, chunks);
+        file.on('data', chunk => chunks.push(chunk)).on('error', reject);
       })
       .on('error', reject)
       .on('close', () => resolve(parts))
@@ -59,13 +71,17 @@ const splitParts = (request: IncomingMessage, bytes: Buffer) =>
     throw incomplete();
   });
 
-const readUpload = async (request: IncomingMessage): Promise<RawBody> => {
+const readUpload = async (
+  request: IncomingMessage,
+  memory: BodyMemory,
+): Promise<RawBody> => {
   const parts = await splitParts(
     request,
-    await readBytes(request, UPLOAD_BYTES, imageTooLarge),
+    await readBytes(request, memory, UPLOAD_BYTES, imageTooLarge),
   );
-  const json = (await parts.get('data')) ?? NO_BODY.json;
-  const image = (await parts.get('image')) ?? null;
+  const json = Buffer.concat(parts.get('data') ?? []);
+  const imageChunks = parts.get('image');
+  const image = imageChunks ? Buffer.concat(imageChunks) : null;
   if (json.length > LIMITS.jsonBytes) {
     throw jsonTooLarge();
   }
@@ -75,16 +91,29 @@ const readUpload = async (request: IncomingMessage): Promise<RawBody> => {
   return {json, image};
 };
 
+const readJson = async (
+  request: IncomingMessage,
+  memory: BodyMemory,
+): Promise<RawBody> => ({
+  json: await readBytes(request, memory, LIMITS.jsonBytes, jsonTooLarge),
+  image: null,
+});
+
 export const isMultipart = (request: IncomingMessage) =>
   /^multipart\//i.test(request.headers['content-type'] ?? '');
 
-export const readBody = async (
+/** Reads the body. Its bytes count against the memory for bodies until `digest` is done with them. */
+export const withBody = async <Result>(
   request: IncomingMessage,
   isUpload: boolean,
-): Promise<RawBody> =>
-  isUpload
-    ? readUpload(request)
-    : {
-        json: await readBytes(request, LIMITS.jsonBytes, jsonTooLarge),
-        image: null,
-      };
+  digest: (raw: RawBody) => Promise<Result>,
+): Promise<Result> => {
+  const memory = new BodyMemory();
+  try {
+    return await digest(
+      await (isUpload ? readUpload : readJson)(request, memory),
+    );
+  } finally {
+    memory.release();
+  }
+};

@@ -5,7 +5,7 @@ import type {Services} from '../services';
 import {rowId} from '../store/sql';
 import type {Tx} from '../store/store';
 import {admit, bearerToken} from './access';
-import {isMultipart, NO_BODY, readBody} from './body';
+import {isMultipart, NO_BODY, withBody, type RawBody} from './body';
 import type {Jpeg} from './handlers';
 import {attemptOf, onlyOnce} from './idempotency';
 import {clientOf} from './rateLimits';
@@ -38,20 +38,24 @@ export const endpoint = (
 
     const id = idName && rowId(req.param(idName) ?? '');
     const query = spec.query && validate(spec.query, req.query());
-    const raw = spec.body ? await readBody(request, isUpload) : NO_BODY;
-    const given = spec.body && (await validateBody(spec, raw));
+    const key = method === 'POST' && request.headers['idempotency-key'];
+    const attemptWith = (raw: RawBody) =>
+      key ? attemptOf(String(key), req.path, raw) : null;
+    const {attempt, given} = spec.body
+      ? await withBody(request, isUpload, async raw => ({
+          attempt: attemptWith(raw),
+          given: await validateBody(spec, raw),
+        }))
+      : {attempt: attemptWith(NO_BODY), given: null};
 
-    const write = (work: (tx: Tx, writer: Viewer) => unknown) => {
-      const key = method === 'POST' && request.headers['idempotency-key'];
-      const attempt = key && attemptOf(String(key), req.path, raw);
-      return store.write(tx => {
+    const write = (work: (tx: Tx, writer: Viewer) => unknown) =>
+      store.write(tx => {
         // A suspension, a withdrawal or a change of rank may have come first.
         const writer = admit(findViewer(tx, token, tx.now), spec, isWrite);
         return attempt
           ? onlyOnce(tx, writer.id, attempt, () => work(tx, writer))
           : work(tx, writer);
       });
-    };
 
     const client = () => clientOf(request, trustedProxies);
     // The schemas above make this the Incoming<R> that Handlers promised.

@@ -33,11 +33,8 @@ const inWords = (seconds: number) => {
 export class RateLimited extends ApiError {
   readonly retryAfter: number;
 
-  constructor(seconds: number) {
-    super(
-      'rate_limited',
-      `Too many tries. Please try again in ${inWords(seconds)}.`,
-    );
+  constructor(seconds: number, why = 'Too many tries.') {
+    super('rate_limited', `${why} Please try again in ${inWords(seconds)}.`);
     this.retryAfter = seconds;
   }
 }

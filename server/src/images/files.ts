@@ -1,4 +1,11 @@
-import {existsSync, mkdirSync, readdirSync, renameSync, rmSync} from 'node:fs';
+import {
+  chmodSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  renameSync,
+  rmSync,
+} from 'node:fs';
 import {open, readFile, writeFile} from 'node:fs/promises';
 import {basename, join} from 'node:path';
 import {ApiError} from '@running-q/contract';
@@ -16,12 +23,21 @@ export class ImageFiles {
 
   constructor(dataDir: string) {
     this.dataDir = dataDir;
-    for (const kind of IMAGE_KINDS) {
-      mkdirSync(join(dataDir, kind, 'incoming'), {
+  }
+
+  makeFolders(kinds: readonly ImageKind[] = IMAGE_KINDS) {
+    for (const kind of kinds) {
+      mkdirSync(join(this.dataDir, kind, 'incoming'), {
         recursive: true,
         mode: 0o700,
       });
+      // A restored copy may have lost its modes on the way.
+      chmodSync(join(this.dataDir, kind), 0o700);
     }
+  }
+
+  hasFolder(folder: Folder) {
+    return existsSync(join(this.dataDir, folder));
   }
 
   path(folder: Folder, key: string) {
@@ -33,13 +49,15 @@ export class ImageFiles {
   }
 
   keys(folder: Folder) {
-    return readdirSync(join(this.dataDir, folder))
+    return (
+      this.hasFolder(folder) ? readdirSync(join(this.dataDir, folder)) : []
+    )
       .filter(name => name.endsWith('.jpg'))
       .map(name => basename(name, '.jpg'));
   }
 
-  read(kind: ImageKind, key: string) {
-    return readFile(this.path(kind, key)).catch(error => {
+  read(folder: Folder, key: string) {
+    return readFile(this.path(folder, key)).catch(error => {
       throw errorCode(error) === 'ENOENT' ? new ApiError('not_found') : error;
     });
   }

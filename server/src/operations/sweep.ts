@@ -1,5 +1,5 @@
 import {endExpiredSessions} from '../accounts/sessions';
-import {deleteStrayIdentityPhotos} from '../images/lifecycle';
+import {recoverImages} from '../images/lifecycle';
 import type {Services} from '../services';
 import {sql} from '../store/sql';
 import {MINUTE} from '../time';
@@ -10,11 +10,12 @@ const DELETE_EXPIRED = ['codes', 'idempotent_replies', 'reapply_waits'].map(
 );
 
 export const sweep = async (services: Services) => {
+  // Files come first, since deleting them works even on a full disk.
+  recoverImages(services);
   await services.store.write(tx => {
     DELETE_EXPIRED.forEach(statement => tx.run(statement, {now: tx.now}));
     endExpiredSessions(tx);
   });
-  deleteStrayIdentityPhotos(services);
   // Deleted rows linger in the write-ahead log until it is emptied.
   services.store.database.pragma('wal_checkpoint(TRUNCATE)');
 };

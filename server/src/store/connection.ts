@@ -1,3 +1,4 @@
+import {chmodSync} from 'node:fs';
 import Database from 'better-sqlite3';
 import {migrate} from './migrate';
 import type {Sql} from './sql';
@@ -12,6 +13,10 @@ export const openDatabase = (file: string): Database.Database => {
     database.pragma('secure_delete = ON');
     database.pragma('temp_store = MEMORY');
     migrate(database);
+    if (!database.memory) {
+      // SQLite gives the write-ahead log the same mode.
+      chmodSync(file, 0o600);
+    }
     database.pragma('journal_mode = WAL');
     return database;
   } catch (error) {
