@@ -3,45 +3,56 @@ const {execSync} = require('node:child_process');
 const {existsSync, readdirSync, statSync} = require('node:fs');
 const path = require('node:path');
 const {buildSync} = require('esbuild');
-const {dependencies} = require('./package.json');
+const {bin, dependencies} = require('./package.json');
 
 const root = path.join(__dirname, '..');
-const bundle = path.join(__dirname, 'dist', 'running-q.js');
-
-const lastChange = file =>
-  statSync(file).isDirectory()
-    ? Math.max(
-        statSync(file).mtimeMs,
-        ...readdirSync(file).map(name => lastChange(path.join(file, name))),
-      )
-    : statSync(file).mtimeMs;
+const command = path.join(__dirname, bin['running-q']);
 
 const SOURCES = [
   'package-lock.json',
   'contract/src',
+  'server/build.js',
   'server/src',
   'backoffice',
 ];
 
+const lastChange = file =>
+  statSync(file).isDirectory()
+    ? Math.max(
+        ...readdirSync(file)
+          .filter(name => name !== 'node_modules')
+          .map(name => lastChange(path.join(file, name))),
+      )
+    : statSync(file).mtimeMs;
+
 const isFresh = () =>
-  existsSync(bundle) &&
+  existsSync(command) &&
   SOURCES.every(
-    source => lastChange(path.join(root, source)) < lastChange(bundle),
+    source => lastChange(path.join(root, source)) <= lastChange(command),
   );
 
-if (!(process.argv.includes('--if-stale') && isFresh())) {
-  execSync('npm run build --silent --workspace backoffice', {
-    cwd: root,
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+const bundleServer = outfile =>
   buildSync({
     entryPoints: [path.join(__dirname, 'src/cli/main.ts')],
-    outfile: bundle,
+    outfile,
     bundle: true,
     platform: 'node',
     target: 'node20',
     // Only the packages with native code are installed beside the bundle.
     external: Object.keys(dependencies),
-    banner: {js: '#!/usr/bin/env node'},
   });
+
+if (
+  require.main === module &&
+  !(process.argv.includes('--if-stale') && isFresh())
+) {
+  execSync('npm run build --silent --workspace backoffice', {
+    cwd: root,
+    // Vite would otherwise follow the caller's NODE_ENV, and ship React's development build.
+    env: {...process.env, NODE_ENV: 'production'},
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  bundleServer(command);
 }
+
+module.exports = {bundleServer};

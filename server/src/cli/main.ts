@@ -1,13 +1,9 @@
-import {mkdirSync} from 'node:fs';
-import {email} from '@running-q/contract';
+#!/usr/bin/env node
 import {program} from 'commander';
 import {version} from '../../package.json';
-import {grantAdmin} from '../accounts/administrators';
-import {databaseIn} from '../paths';
-import {openDatabase} from '../store/connection';
-import {Store} from '../store/store';
+import {backup, check, grant, revoke} from './admin';
 import {serve} from './serve';
-import {readSettings, storeSettings} from './settings';
+import {describeSettings, serverSettings, storeSettings} from './settings';
 
 // Every file that we or SQLite make is for its owner alone.
 process.umask(0o077);
@@ -15,19 +11,44 @@ process.umask(0o077);
 program
   .name('running-q')
   .description('The Running Q Community server.')
-  .version(version);
-program.command('serve').description('run the server').action(serve);
+  .version(version)
+  .showHelpAfterError();
+
 program
+  .command('serve')
+  .description('run the server until SIGTERM or Ctrl-C')
+  .addHelpText('after', describeSettings(serverSettings))
+  .action(serve);
+
+const admin = program
   .command('admin')
-  .command('grant <email>')
+  .description('look after the store, also while the server runs')
+  .addHelpText('afterAll', describeSettings(storeSettings));
+
+admin
+  .command('grant')
   .description('make an administrator, creating the account if need be')
-  .action(async (typed: string) => {
-    const {DATA_DIR} = readSettings(storeSettings);
-    mkdirSync(DATA_DIR, {recursive: true});
-    const store = new Store(openDatabase(databaseIn(DATA_DIR)), Date.now);
-    await store.write(tx => grantAdmin(tx, email.parse(typed)));
-    store.database.close();
-  });
+  .argument('<email>', 'the address that they sign in with')
+  .action(grant);
+
+admin
+  .command('revoke')
+  .description('make an administrator an ordinary member again')
+  .argument('<email>', 'the address that they sign in with')
+  .action(revoke);
+
+admin
+  .command('check')
+  .description("check the store's invariants; exit 1 and name each one broken")
+  .action(check);
+
+admin
+  .command('backup')
+  .description(
+    'make a consistent copy without identity photos; DATA_DIR=<dir> restores it',
+  )
+  .argument('<dir>', 'a new or empty directory')
+  .action(backup);
 
 program.parseAsync().catch((error: Error) => {
   console.error(error.message);

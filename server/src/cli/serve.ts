@@ -4,11 +4,25 @@ import {ImageFiles} from '../images/files';
 import {createLog} from '../operations/log';
 import {BACKOFFICE_DIR, databaseIn} from '../paths';
 import {startServer} from '../server';
+import {SECOND} from '../time';
+import {unusable} from './explain';
 import {readSettings, serverSettings} from './settings';
+
+const settingAtFault = ({syscall, code}: NodeJS.ErrnoException) => {
+  if (syscall !== 'listen' && syscall !== 'getaddrinfo') {
+    return 'DATA_DIR';
+  }
+  return code === 'EADDRINUSE' || code === 'EACCES' ? 'PORT' : 'HOST';
+};
 
 export const serve = async () => {
   const settings = readSettings(serverSettings);
   const log = createLog();
+  // The listeners stay, because one Ctrl-C under npm arrives twice and the second must not kill.
+  const askedToStop = new Promise(resolve =>
+    process.on('SIGTERM', resolve).on('SIGINT', resolve),
+  );
+
   const server = await startServer({
     host: settings.HOST,
     port: settings.PORT,
@@ -23,12 +37,23 @@ export const serve = async () => {
     rateLimitFactor: settings.RATE_LIMIT_FACTOR,
     backofficeDir: BACKOFFICE_DIR,
     log,
+  }).catch(error => {
+    const setting = settingAtFault(error);
+    throw unusable(setting, settings[setting], error);
   });
-  log.info({url: server.url, backoffice: `${server.url}/backoffice/`}, 'ready');
-
-  await new Promise(resolve =>
-    process.once('SIGTERM', resolve).once('SIGINT', resolve),
+  log.info(
+    {
+      url: server.url,
+      backoffice: `${server.url}/backoffice/`,
+      dataDir: settings.DATA_DIR,
+    },
+    'ready',
   );
+
+  await askedToStop;
+  log.info('stopping');
   await server.stop();
   log.info('stopped');
+  // Neither a log that nobody reads nor a silent mail server may keep the process alive.
+  setTimeout(() => process.exit(), SECOND).unref();
 };

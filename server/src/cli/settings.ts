@@ -8,33 +8,54 @@ export const storeSettings = z.object({
   DATA_DIR: z
     .string()
     .default('./data')
-    .transform(directory => resolve(directory)),
+    .transform(directory => resolve(directory))
+    .describe('the database and every stored image (./data)'),
 });
 
 export const serverSettings = storeSettings.extend({
-  HOST: z.string().default('127.0.0.1'),
-  PORT: whole(65_535, 'must be a port number, such as 8787').default(8787),
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    hostname: /./,
-    error: 'must name your mail server, such as smtp://127.0.0.1:2525',
-  }),
+  HOST: z
+    .string()
+    .default('127.0.0.1')
+    .describe('the address to listen on (127.0.0.1)'),
+  PORT: whole(65_535, 'must be a port number, such as 8787')
+    .default(8787)
+    .describe('the port to listen on (8787)'),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      hostname: /./,
+      error: 'must name your mail server, such as smtp://127.0.0.1:2525',
+    })
+    .describe('your mail server, such as smtp://127.0.0.1:2525 (required)'),
   MAIL_FROM: z
     .string('must be the sender of sign-in codes, such as codes@example.org')
-    .regex(/^([^<>\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/),
+    .regex(/^([^<>\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/)
+    .describe('the sender of sign-in codes (required)'),
   GOOGLE_CLIENT_IDS: z
     .string()
     .default('')
-    .transform(list => list.match(/[^\s,]+/g) ?? []),
+    .transform(list => list.match(/[^\s,]+/g) ?? [])
+    .describe('accepted audiences, with commas (Google sign-in is off)'),
   TRUST_PROXY: whole(
     10,
     'must be the number of proxies in front of the server, such as 1',
-  ).default(0),
+  )
+    .default(0)
+    .describe('how many proxies stand in front (0)'),
   RATE_LIMIT_FACTOR: z.coerce
     .number('must be a number, 1 or more')
     .min(1)
-    .default(1),
+    .default(1)
+    .describe('loosens every rate limit, for load tests (1)'),
 });
+
+export const describeSettings = ({shape}: z.ZodObject) =>
+  [
+    '\nSettings, from the environment, with their defaults:',
+    ...Object.entries<z.ZodType>(shape).map(
+      ([name, {description}]) => `  ${name.padEnd(19)}${description}`,
+    ),
+  ].join('\n');
 
 /** Reads the environment, where an empty value means unset. Throws with a line for each wrong setting. */
 export const readSettings = <Schema extends z.ZodObject>(
