@@ -1,3 +1,4 @@
+import {isIP} from 'node:net';
 import {resolve} from 'node:path';
 import {z} from 'zod';
 
@@ -15,6 +16,10 @@ export const storeSettings = z.object({
 export const serverSettings = storeSettings.extend({
   HOST: z
     .string()
+    .refine(
+      host => isIP(host) || z.regexes.hostname.test(host),
+      'must be an address or a host name, such as 127.0.0.1',
+    )
     .default('127.0.0.1')
     .describe('the address to listen on (127.0.0.1)'),
   PORT: whole(65_535, 'must be a port number, such as 8787')

@@ -54,6 +54,10 @@ export const INVARIANTS = {
     SELECT id FROM questions q
     WHERE (answer_count, answer_count) <> (SELECT count(*), coalesce(max(slot), 0) FROM answers WHERE question_id = q.id)`,
 
+  'A user has at most one open question and one pending application': `
+    SELECT author_id FROM questions WHERE status IN ('open', 'full') GROUP BY 1 HAVING count(*) > 1
+    UNION SELECT user_id FROM applications WHERE status = 'pending' GROUP BY 1 HAVING count(*) > 1`,
+
   "A question's best answer is one of its own": `
     SELECT q.id FROM questions q JOIN answers a ON a.id = q.best_answer_id WHERE a.question_id <> q.id`,
 

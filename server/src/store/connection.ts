@@ -6,6 +6,10 @@ import type {Sql} from './sql';
 export const openDatabase = (file: string): Database.Database => {
   const database = new Database(file);
   try {
+    if (!database.memory) {
+      // SQLite gives the write-ahead log the same mode.
+      chmodSync(file, 0o600);
+    }
     // FULL syncs the log at each commit, so that an acknowledged write survives a power cut.
     database.pragma('synchronous = FULL');
     database.pragma('fullfsync = ON');
@@ -13,10 +17,6 @@ export const openDatabase = (file: string): Database.Database => {
     database.pragma('secure_delete = ON');
     database.pragma('temp_store = MEMORY');
     migrate(database);
-    if (!database.memory) {
-      // SQLite gives the write-ahead log the same mode.
-      chmodSync(file, 0o600);
-    }
     database.pragma('journal_mode = WAL');
     return database;
   } catch (error) {
