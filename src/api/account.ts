@@ -1,0 +1,68 @@
+import {hasCode, type Me} from '@running-q/contract';
+import {useQuery, useSuspenseQuery} from '@tanstack/react-query';
+import {askGoogleForIdToken} from '../device/google';
+import {googleClientIds} from '../device/settings';
+import {callApi, type AppCall} from './client';
+import {readOf, useWrite} from './hooks';
+import {queryClient, refresh} from './queryClient';
+import {endSession, type Session} from './session';
+
+const ME = readOf('GET /me', {});
+
+export const storeMe = (me: Me) => queryClient.setQueryData(ME.queryKey, me);
+
+export const patchMe = (changes: Partial<Me>) =>
+  queryClient.setQueryData(ME.queryKey, me => me && {...me, ...changes});
+
+export const useMeQuery = <Part>(select: (me: Me) => Part) =>
+  useQuery({...ME, select});
+
+/** Part of the account, for screens behind the sign-in. A component renders again only when its part changes. */
+export const useMe = <Part>(select: (me: Me) => Part) =>
+  useSuspenseQuery({...ME, select, refetchOnMount: false}).data;
+
+export const requestCode = (email: string) =>
+  callApi('POST /auth/email/start', {body: {email}});
+
+export const verifyEmail = (body: AppCall<'POST /auth/email/verify'>['body']) =>
+  callApi('POST /auth/email/verify', {body});
+
+/** Resolves with null if the runner backs out. */
+export const verifyGoogle = async () => {
+  const idToken = await askGoogleForIdToken();
+  return idToken === null
+    ? null
+    : callApi('POST /auth/google', {body: {idToken}});
+};
+
+/** Both this build and the server must be set up for it. */
+export const useIsGoogleOffered = () =>
+  useQuery({
+    ...readOf('GET /auth/options', {}),
+    enabled: googleClientIds !== null,
+  }).data?.google ?? false;
+
+export const useOnboard = () => useWrite('POST /me/onboarding', storeMe);
+
+export const useSetPassword = () =>
+  useWrite('PUT /me/password', () => patchMe({hasPassword: true}));
+
+export const useEditProfile = () =>
+  useWrite('PATCH /me', me => {
+    storeMe(me);
+    refresh();
+  });
+
+export const withdrawAccount = async (session: Session) => {
+  // The socket may report the end of the sign-in before the reply does.
+  await callApi('DELETE /me', {}).catch(
+    error => hasCode(error, 'unauthenticated') || Promise.reject(error),
+  );
+  await endSession(session);
+};
+
+export const signOut = (session: Session) => {
+  // Offline too, the phone forgets the token, and then nothing can reach it.
+  callApi('POST /auth/signout', {}).catch(() => {});
+  return endSession(session);
+};

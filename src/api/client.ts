@@ -1,0 +1,104 @@
+import {
+  ApiError,
+  requestLine,
+  type Call,
+  type ErrorBody,
+  type Reply,
+  type Route,
+} from '@running-q/contract';
+import {onlineManager} from '@tanstack/react-query';
+import type {Photo} from '../device/photos';
+import {serverUrl} from '../device/settings';
+import {currentSession, loseSession} from './session';
+
+const PATIENCE_MS = 15_000;
+
+export const OFFLINE_MESSAGE = "You're offline";
+
+/** The server gave no answer, so the same call may be worth another try. */
+export class ConnectionError extends Error {}
+
+export type AppCall<R extends Route> = Call<R, Photo>;
+
+type AnyCall = {
+  id?: string;
+  query?: object;
+  body?: unknown;
+  image?: Photo | null;
+};
+
+const encode = ({body, image}: AnyCall) => {
+  if (!image) {
+    return JSON.stringify(body);
+  }
+  const form = new FormData();
+  form.append('data', JSON.stringify(body));
+  form.append('image', {uri: image.uri, name: 'photo.jpg', type: 'image/jpeg'});
+  return form;
+};
+
+const exchange = async (url: string, request: RequestInit) => {
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), PATIENCE_MS);
+  try {
+    const response = await fetch(url, {...request, signal: deadline.signal});
+    // What is not JSON came from something in between, such as a proxy or a Wi-Fi sign-in page.
+    const body: unknown =
+      response.status === 204 ? undefined : await response.json();
+    return {ok: response.ok, body};
+  } catch {
+    throw new ConnectionError(
+      deadline.signal.aborted
+        ? 'The server is taking too long.'
+        : "The server can't be reached. Check your connection.",
+    );
+  } finally {
+    clearTimeout(timer);
+  }
+};
+
+const authorization = (): Record<string, string> => {
+  const session = currentSession();
+  return session ? {Authorization: `Bearer ${session.token}`} : {};
+};
+
+/** The app's one way to the server. */
+export const callApi = async <R extends Route>(
+  route: R,
+  call: AppCall<R>,
+  idempotencyKey?: string,
+): Promise<Reply<R>> => {
+  const {method, path} = requestLine(route, call as AnyCall);
+  if (method !== 'GET' && !onlineManager.isOnline()) {
+    throw new ConnectionError(OFFLINE_MESSAGE);
+  }
+  const session = currentSession();
+  const sent = encode(call as AnyCall);
+  const {ok, body} = await exchange(serverUrl + path, {
+    method,
+    body: sent,
+    headers: {
+      ...authorization(),
+      ...(typeof sent === 'string' && {'Content-Type': 'application/json'}),
+      ...(idempotencyKey && {'Idempotency-Key': idempotencyKey}),
+    },
+  });
+
+  if (session !== currentSession()) {
+    // A late reply must never reach the next account's cache.
+    throw new ApiError('unauthenticated');
+  }
+  if (ok) {
+    return body as Reply<R>;
+  }
+  const {code = 'internal', message, fields} = body as Partial<ErrorBody>;
+  if (code === 'unauthenticated' && session) {
+    await loseSession(session);
+  }
+  throw new ApiError(code, message, fields);
+};
+
+/** An array, because Android's Image sends headers only with that form of `source`. */
+export const imageSource = (path: string) => [
+  {uri: serverUrl + path, headers: authorization()},
+];

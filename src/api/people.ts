@@ -1,0 +1,52 @@
+import {useRef} from 'react';
+import type {Profile} from '@running-q/contract';
+import {useQuery} from '@tanstack/react-query';
+import {callApi} from './client';
+import {readOf, useList, useToggle, useWrite} from './hooks';
+import {queryClient, refresh} from './queryClient';
+
+const profileRead = (id: string) => readOf('GET /users/:id', {id});
+
+const patchProfile = (id: string, changes: Partial<Profile>) =>
+  queryClient.setQueryData(
+    profileRead(id).queryKey,
+    profile => profile && {...profile, ...changes},
+  );
+
+export const useProfile = (id: string) => useQuery(profileRead(id));
+
+/** Never a cached copy: a form filled from one would save old values over newer ones. */
+export const useProfileToEdit = (id: string) => {
+  const {data, error, isPaused, isFetchedAfterMount, refetch} = useQuery({
+    ...profileRead(id),
+    refetchOnMount: 'always',
+  });
+  const fresh = useRef<Profile>(undefined);
+  fresh.current ??= isFetchedAfterMount && !error ? data : undefined;
+  return {data: fresh.current, error, isPaused, refetch};
+};
+
+export type PostKind = 'questions' | 'answers';
+
+export const usePostsBy = (id: string, kind: PostKind) =>
+  useList(`GET /users/:id/${kind}`, {id});
+
+export const useFollows = (id: string, side: 'following' | 'followers') =>
+  useList(`GET /users/:id/${side}`, {id});
+
+export const useFollow = (userId: string) =>
+  useToggle({
+    name: `follow ${userId}`,
+    show: following => patchProfile(userId, {following}),
+    send: async following => {
+      await (following
+        ? callApi('POST /follows', {body: {userId}})
+        : callApi('DELETE /follows/:userId', {id: userId}));
+      refresh('GET /users/:id/following', 'GET /questions');
+    },
+  });
+
+export const useSaveRunnerProfile = (myId: string) =>
+  useWrite('PUT /me/runner-profile', runnerProfile =>
+    patchProfile(myId, {runnerProfile}),
+  );

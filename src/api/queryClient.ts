@@ -1,0 +1,81 @@
+import {ApiError, ERRORS, type Page, type Route} from '@running-q/contract';
+import {
+  focusManager,
+  MutationCache,
+  onlineManager,
+  QueryClient,
+  type InfiniteData,
+  type Query,
+} from '@tanstack/react-query';
+import {watchInFront} from '../device/appState';
+import {watchOnline} from '../device/network';
+
+onlineManager.setEventListener(watchOnline);
+focusManager.setEventListener(watchInFront);
+
+export const STALE_MS = 10_000;
+
+export type Pages<Item> = InfiniteData<Page<Item>>;
+
+export const isPaged = (data: unknown): data is Pages<unknown> =>
+  typeof data === 'object' && data !== null && 'pages' in data;
+
+export const firstPages = <Item>(
+  {pages, pageParams}: Pages<Item>,
+  count: number,
+): Pages<Item> => ({
+  pages: pages.slice(0, count),
+  pageParams: pageParams.slice(0, count),
+});
+
+/** Refetching a list reloads every page it holds, so one scrolled far down waits for a pull. */
+export const isCheapToRefetch = ({state: {data}}: Pick<Query, 'state'>) =>
+  !isPaged(data) || data.pages.length <= 3;
+
+/** The server refused because things are no longer as the screen shows them. */
+export const isOutOfDate = (error: unknown): error is ApiError =>
+  error instanceof ApiError &&
+  [403, 404, 409].includes(ERRORS[error.code]?.[0]);
+
+export const queryClient = new QueryClient({
+  mutationCache: new MutationCache({
+    onError: error => {
+      if (isOutOfDate(error)) {
+        refresh();
+      }
+    },
+  }),
+  defaultOptions: {
+    queries: {
+      staleTime: STALE_MS,
+      gcTime: 24 * 3600_000,
+      retry: false,
+      refetchOnWindowFocus: isCheapToRefetch,
+      refetchOnReconnect: isCheapToRefetch,
+    },
+    // By default a write made offline would be queued and sent later.
+    mutations: {networkMode: 'always', gcTime: 0},
+  },
+});
+
+/** Marks what these routes returned as stale, or everything if none is named, and reloads what is on screen. */
+export const refresh = (...routes: Route[]): Promise<void> => {
+  const isNamed = ({queryKey: [route]}: Query) =>
+    routes.length === 0 || routes.includes(route as Route);
+  queryClient.invalidateQueries({predicate: isNamed, refetchType: 'none'});
+  return reload(query => isNamed(query) && isCheapToRefetch(query));
+};
+
+export const reload = async (predicate: (query: Query) => boolean) => {
+  // A first load under way may predate the change, and a refetch would only join it.
+  await queryClient.cancelQueries({predicate});
+  await queryClient.invalidateQueries({predicate});
+};
+
+/** Drops every cached read but the account itself, and loads what is on screen afresh. */
+export const forgetReads = () => {
+  queryClient.resetQueries({
+    predicate: ({queryKey: [route]}) => route !== 'GET /me',
+  });
+  refresh('GET /me');
+};

@@ -1,0 +1,107 @@
+import {
+  hasCode,
+  type Answer,
+  type Question,
+  type QuestionRow,
+  type Route,
+} from '@running-q/contract';
+import {
+  queryOptions,
+  replaceEqualDeep,
+  type Query,
+} from '@tanstack/react-query';
+import {callApi} from './client';
+import {queryClient, type Pages} from './queryClient';
+
+export const QUESTION_LISTS: Route[] = [
+  'GET /questions',
+  'GET /users/:id/questions',
+  'GET /search',
+];
+
+const inLists = {
+  predicate: ({queryKey: [route]}: Query) =>
+    QUESTION_LISTS.includes(route as Route),
+};
+
+// A search may hold answerers, whose ids are of another kind.
+const isRowOf = (id: string, item: QuestionRow) =>
+  item.id === id && 'excerpt' in item;
+
+const findRow = (id: string, list?: Pages<QuestionRow>) =>
+  list?.pages.flatMap(page => page.items).find(item => isRowOf(id, item));
+
+/** The question as some list last showed it: enough to draw while the rest loads. */
+export const cachedRow = (id: string) =>
+  queryClient
+    .getQueriesData<Pages<QuestionRow>>(inLists)
+    .map(([, list]) => findRow(id, list))
+    .find(Boolean);
+
+/** Changes or removes one row wherever it is listed, leaving each list as fresh or stale as it was. */
+const replaceRow = (
+  id: string,
+  replace: (row: QuestionRow) => QuestionRow[],
+) => {
+  for (const query of queryClient.getQueryCache().findAll(inLists)) {
+    const list = query.state.data as Pages<QuestionRow> | undefined;
+    if (list && findRow(id, list)) {
+      const pages = list.pages.map(page => ({
+        ...page,
+        items: page.items.flatMap(item =>
+          isRowOf(id, item) ? replace(item) : item,
+        ),
+      }));
+      query.setState({data: replaceEqualDeep(list, {...list, pages})});
+    }
+  }
+};
+
+const updateRow = ({id, author, status, answerCount}: Question) =>
+  replaceRow(id, row => [{...row, author, status, answerCount}]);
+
+/** Reading a question also brings its rows up to date, which spares reloading whole lists. */
+export const questionRead = (id: string) =>
+  queryOptions({
+    queryKey: ['GET /questions/:id', {id}],
+    queryFn: async () => {
+      try {
+        const question = await callApi('GET /questions/:id', {id});
+        updateRow(question);
+        return question;
+      } catch (error) {
+        if (hasCode(error, 'not_found')) {
+          replaceRow(id, () => []);
+        }
+        throw error;
+      }
+    },
+  });
+
+export const storeQuestion = (question: Question) => {
+  queryClient.setQueryData(questionRead(question.id).queryKey, question);
+  updateRow(question);
+};
+
+export const patchQuestion = (
+  id: string,
+  changesOf: (question: Question) => Partial<Question>,
+) => {
+  const {queryKey} = questionRead(id);
+  // A read under way would bring back the state from before this change.
+  queryClient.cancelQueries({queryKey});
+  queryClient.setQueryData(
+    queryKey,
+    question => question && {...question, ...changesOf(question)},
+  );
+};
+
+export const patchAnswer = (
+  {id, questionId}: Answer,
+  changes: Partial<Answer>,
+) =>
+  patchQuestion(questionId, ({answers}) => ({
+    answers: answers.map(answer =>
+      answer.id === id ? {...answer, ...changes} : answer,
+    ),
+  }));

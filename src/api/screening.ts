@@ -1,0 +1,23 @@
+import type {Application} from '@running-q/contract';
+import {useQuery} from '@tanstack/react-query';
+import {patchMe} from './account';
+import {readOf, usePostOnce, useWrite} from './hooks';
+import {queryClient} from './queryClient';
+
+const APPLICATIONS = readOf('GET /applications', {});
+
+export const useLatestApplication = () =>
+  useQuery({...APPLICATIONS, select: page => page.items[0] ?? null});
+
+const storePending = (application: Application) => {
+  queryClient.setQueryData(APPLICATIONS.queryKey, {
+    items: [application],
+    nextCursor: null,
+  });
+  patchMe({applicationPending: true});
+};
+
+export const useApply = () => usePostOnce('POST /applications', storePending);
+
+export const useReplaceIdentityPhoto = () =>
+  useWrite('PUT /applications/:id/id-image', storePending);

@@ -1,0 +1,45 @@
+import {isOutOfDate} from '../api/queryClient';
+import ActionButton from './ActionButton';
+import Button from './Button';
+import Text from './Text';
+import {useAction} from './useAction';
+
+export type ConfirmationProps = {
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  onConfirm: () => Promise<unknown>;
+  onClose: () => void;
+};
+
+/** The inside of a dialog that asks before acting. It stays open only after a failure that is worth a retry. */
+const Confirmation = ({
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  danger,
+  onConfirm,
+  onClose,
+}: ConfirmationProps) => {
+  const action = useAction(() =>
+    onConfirm().then(onClose, error =>
+      isOutOfDate(error) ? onClose() : Promise.reject(error),
+    ),
+  );
+  return (
+    <>
+      <Text centered ink="secondaryText">
+        {message}
+      </Text>
+      <ActionButton
+        action={action}
+        kind={danger ? 'danger' : 'primary'}
+        label={confirmLabel}
+      />
+      <Button kind="link" label={cancelLabel} onPress={onClose} />
+    </>
+  );
+};
+
+export default Confirmation;

@@ -1,0 +1,120 @@
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {StyleSheet, View} from 'react-native';
+import type {List} from '../api/hooks';
+import {space} from '../theme';
+import Button from './Button';
+import Callout from './Callout';
+import EmptyState, {type Emptiness} from './EmptyState';
+import NotLoaded, {shownData} from './NotLoaded';
+import {useBottomClearance} from './useBottomClearance';
+import {usePullToRefresh} from './usePullToRefresh';
+
+type Props<Item> = {
+  list: List<Item>;
+  Item: ComponentType<{item: Item}>;
+  empty: Emptiness;
+  header?: ReactElement;
+};
+
+const keyOf = (item: {id: string | null}) => String(item.id);
+
+// FlashList would otherwise hold the old first row in place, and new rows would land out of sight.
+const NEW_ROWS_SHOW = {disabled: true};
+
+/** A list with endless paging, pull to refresh, and its loading, empty and failed states. */
+const PagedList = <Item extends {id: string | null}>({
+  list,
+  Item,
+  empty,
+  header,
+}: Props<Item>) => {
+  const ref = useRef<FlashListRef<Item>>(null);
+  const navigation = useNavigation();
+  const paddingBottom = useBottomClearance();
+  const pull = usePullToRefresh(list.refetch);
+  const items = shownData(list);
+
+  useScrollToTop(ref);
+  useEffect(
+    () => navigation.addListener('focus', list.refetchIfStale),
+    [navigation, list.refetchIfStale],
+  );
+
+  const renderItem = useCallback<ListRenderItem<Item>>(
+    ({item}) => (
+      <View style={styles.row}>
+        <Item item={item} />
+      </View>
+    ),
+    [Item],
+  );
+
+  const refreshError =
+    items && !list.moreFailed && !list.isPaused && list.error;
+
+  return (
+    <FlashList
+      {...pull}
+      ref={ref}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      onEndReached={list.moreFailed ? undefined : list.loadMore}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={NEW_ROWS_SHOW}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{paddingBottom}}
+      ListHeaderComponent={
+        <>
+          {header && <View style={[styles.row, styles.header]}>{header}</View>}
+          {refreshError && (
+            <View style={styles.row}>
+              <Callout tone="error" message={refreshError.message}>
+                <Button
+                  kind="outline"
+                  label="Retry"
+                  icon="redo"
+                  onPress={pull.onRefresh}
+                />
+              </Callout>
+            </View>
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        items ? <EmptyState {...empty} /> : <NotLoaded source={list} />
+      }
+      ListFooterComponent={
+        list.isLoadingMore || list.moreFailed ? (
+          <NotLoaded
+            source={{
+              ...list,
+              error: list.isLoadingMore ? null : list.error,
+              refetch: list.loadMore,
+            }}
+          />
+        ) : null
+      }
+    />
+  );
+};
+
+export default PagedList;
+
+const styles = StyleSheet.create({
+  // Padding, not a separator, so that no cell clips its card's shadow.
+  row: {paddingHorizontal: space.lg, paddingVertical: space.md / 2},
+  header: {gap: space.md},
+});

@@ -1,0 +1,74 @@
+import {useRef, type ReactNode, type RefObject} from 'react';
+import {
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {space} from '../theme';
+import {useBottomClearance} from './useBottomClearance';
+import {usePullToRefresh} from './usePullToRefresh';
+
+/** Under a field come its counter or error, and often its button. */
+const ROOM_UNDER_FIELD = 100;
+
+type Props = {
+  children: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  scrollRef?: RefObject<ScrollView | null>;
+};
+
+/** A screen's scrolling body. It brings the field being typed in out from under the keyboard. */
+const Scroller = ({children, onRefresh, scrollRef}: Props) => {
+  const ownRef = useRef<ScrollView>(null);
+  const ref = scrollRef ?? ownRef;
+  const offset = useRef(0);
+  const navigation = useNavigation();
+  const paddingBottom = useBottomClearance();
+  const pull = usePullToRefresh(onRefresh);
+
+  // Runs once the keyboard has made this view shorter.
+  const revealFocusedField = () =>
+    ref.current
+      ?.getNativeScrollRef()
+      ?.measureInWindow((_left, top, _width, height) =>
+        TextInput.State.currentlyFocusedInput()?.measureInWindow(
+          (_x, fieldTop, _w, fieldHeight) => {
+            const covered =
+              fieldTop + fieldHeight + ROOM_UNDER_FIELD - (top + height);
+            if (covered > 0) {
+              ref.current?.scrollTo({
+                y: offset.current + Math.min(covered, fieldTop - top),
+              });
+            }
+          },
+        ),
+      );
+
+  return (
+    <ScrollView
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      onLayout={() => navigation.isFocused() && revealFocusedField()}
+      scrollEventThrottle={50}
+      onScroll={({nativeEvent}) =>
+        (offset.current = nativeEvent.contentOffset.y)
+      }
+      refreshControl={onRefresh && <RefreshControl {...pull} />}
+      contentContainerStyle={[styles.content, {paddingBottom}]}>
+      {children}
+    </ScrollView>
+  );
+};
+
+export default Scroller;
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+  },
+});

@@ -1,0 +1,61 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useShownNotice, useShowNotice} from '../contexts/NoticeContext';
+import {colors, radii, raised, space} from '../theme';
+import Icon from './Icon';
+import Text from './Text';
+
+const readingTimeMs = (message: string) => 2500 + 60 * message.length;
+
+const Toast = () => {
+  const {notice} = useShownNotice();
+  const showNotice = useShowNotice();
+  const {top} = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (notice) {
+      AccessibilityInfo.announceForAccessibility(notice.message);
+      const timer = setTimeout(
+        () => showNotice(null),
+        readingTimeMs(notice.message),
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [notice, showNotice]);
+
+  return (
+    notice && (
+      <View
+        style={[
+          styles.toast,
+          {top: top + space.xs, backgroundColor: colors[notice.tone]},
+        ]}>
+        <Icon
+          name={notice.tone === 'error' ? 'exclamation-circle' : 'check-circle'}
+          color={colors.onPrimary}
+        />
+        <Text role="alert" size="small" bold ink="onPrimary">
+          {notice.message}
+        </Text>
+      </View>
+    )
+  );
+};
+
+export default Toast;
+
+const styles = StyleSheet.create({
+  toast: {
+    ...raised,
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radii.card,
+    pointerEvents: 'none',
+  },
+});

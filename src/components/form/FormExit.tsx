@@ -1,0 +1,45 @@
+import {useEffect, useState} from 'react';
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {useFormState, type Control, type FieldValues} from 'react-hook-form';
+import ConfirmDialog from '../ConfirmDialog';
+
+/** Asks before leaving a form that keeps no draft, and leaves by itself once the form is saved. */
+const FormExit = <Typed extends FieldValues, Parsed>({
+  control,
+}: {
+  control: Control<Typed, unknown, Parsed>;
+}) => {
+  const navigation = useNavigation();
+  const {isDirty, isSubmitSuccessful} = useFormState({control});
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isDirty && !isSubmitSuccessful, ({data}) =>
+    setLeaving(data.action),
+  );
+
+  useEffect(() => {
+    if (isSubmitSuccessful) {
+      navigation.goBack();
+    }
+  }, [isSubmitSuccessful, navigation]);
+
+  return (
+    leaving && (
+      <ConfirmDialog
+        danger
+        title="Discard your changes?"
+        message="What you typed here hasn't been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={async () => navigation.dispatch(leaving)}
+        onClose={() => setLeaving(null)}
+      />
+    )
+  );
+};
+
+export default FormExit;

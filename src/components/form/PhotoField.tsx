@@ -1,0 +1,85 @@
+import {useState} from 'react';
+import {Image, StyleSheet} from 'react-native';
+import {openAppSettings} from '../../device/permissions';
+import {
+  PhotoAccessDenied,
+  pickPhoto,
+  type Photo,
+  type PhotoSource,
+} from '../../device/photos';
+import {colors, radii} from '../../theme';
+import Button from '../Button';
+import Callout from '../Callout';
+import Row from '../Row';
+import Field from './Field';
+
+type Props = {
+  label: string;
+  photo: Photo | null;
+  onChange: (photo: Photo | null) => void;
+  error?: string;
+};
+
+const PhotoField = ({label, photo, onChange, error}: Props) => {
+  const [failure, setFailure] = useState<Error | null>(null);
+
+  const pickFrom = (source: PhotoSource) => {
+    setFailure(null);
+    pickPhoto(source).then(picked => picked && onChange(picked), setFailure);
+  };
+
+  return (
+    <Field label={label} error={error}>
+      {photo && (
+        <Image
+          alt="The chosen photo"
+          source={{uri: photo.uri}}
+          resizeMode="contain"
+          style={styles.photo}
+        />
+      )}
+      <Row wrap>
+        {photo ? (
+          <Button
+            kind="outline"
+            icon="times"
+            label="Remove photo"
+            onPress={() => onChange(null)}
+          />
+        ) : (
+          <>
+            <Button
+              kind="outline"
+              icon="camera"
+              label="Camera"
+              onPress={() => pickFrom('camera')}
+            />
+            <Button
+              kind="outline"
+              icon="images"
+              label="Library"
+              onPress={() => pickFrom('library')}
+            />
+          </>
+        )}
+      </Row>
+      {failure && (
+        <Callout tone="error" message={failure.message}>
+          {failure instanceof PhotoAccessDenied && (
+            <Button
+              kind="outline"
+              label="Open device settings"
+              onPress={openAppSettings}
+            />
+          )}
+        </Callout>
+      )}
+    </Field>
+  );
+};
+
+export default PhotoField;
+
+const styles = StyleSheet.create({
+  photo: {height: 180, borderRadius: radii.card, backgroundColor: colors.track},
+});

@@ -1,0 +1,48 @@
+import {
+  formatPace,
+  formatRaceTime,
+  readRaceTime,
+  readWith,
+  type RaceEvent,
+  type Reading,
+} from '@running-q/contract';
+import {useWatch, type FieldPath, type FieldValues} from 'react-hook-form';
+import {z} from 'zod';
+import type {Bound} from './bound';
+import TextField from './TextField';
+
+/** A time can be read only beside its event, so a form reads it first and has this schema report any problem. */
+export const raceTimeReading = z
+  .custom<Reading<number>>()
+  .transform(readWith((reading: Reading<number>) => reading));
+
+const readBack = (typed: string, event: RaceEvent) => {
+  const {value, problem} = readRaceTime(typed, event);
+  return value
+    ? [`Read as ${formatRaceTime(value)}`, formatPace(value, event)]
+        .filter(Boolean)
+        .join(' · ')
+    : problem;
+};
+
+/** Takes a time as runners write it, and shows how it was read. `eventName` is the field that holds the distance. */
+const RaceTimeField = <Typed extends FieldValues, Parsed>({
+  eventName,
+  ...field
+}: Bound<Typed, Parsed> & {eventName: FieldPath<Typed>}) => {
+  const typed: string =
+    useWatch({control: field.control, name: field.name}) ?? '';
+  const event: RaceEvent = useWatch({control: field.control, name: eventName});
+  return (
+    <TextField
+      {...field}
+      hint={readBack(typed, event)}
+      placeholder="h:mm:ss"
+      keyboardType="numbers-and-punctuation"
+      autoCapitalize="none"
+      autoCorrect={false}
+    />
+  );
+};
+
+export default RaceTimeField;

@@ -1,0 +1,15 @@
+import {requestCode} from '../../api/account';
+import {useShowNotice} from '../../contexts/NoticeContext';
+import ActionButton from '../ActionButton';
+import {useAction} from '../useAction';
+
+const ResendCode = ({email}: {email: string}) => {
+  const showNotice = useShowNotice();
+  const resend = useAction(async () => {
+    await requestCode(email);
+    showNotice({tone: 'success', message: 'A new code is on its way.'});
+  });
+  return <ActionButton action={resend} kind="link" label="Send a new code" />;
+};
+
+export default ResendCode;

@@ -1,0 +1,59 @@
+import type {Range} from '@running-q/contract';
+import {useController, type FieldValues} from 'react-hook-form';
+import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {colors, space} from '../../theme';
+import type {Bound} from './bound';
+import Counter from './Counter';
+import Field from './Field';
+import {inputLook} from './inputLook';
+
+type Props = TextInputProps & {hint?: string; length?: Range};
+
+const TextField = <Typed extends FieldValues, Parsed>({
+  control,
+  name,
+  label,
+  hint,
+  length,
+  ...input
+}: Bound<Typed, Parsed> & Props) => {
+  const {field, fieldState} = useController({control, name});
+  const text: string = field.value ?? '';
+  return (
+    <Field
+      label={label}
+      hint={hint}
+      error={fieldState.error?.message}
+      counter={length && <Counter text={text} range={length} />}>
+      <TextInput
+        {...input}
+        ref={field.ref}
+        aria-label={label}
+        value={text}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        placeholderTextColor={colors.placeholder}
+        style={[
+          inputLook.box,
+          inputLook.text,
+          styles.input,
+          input.multiline && styles.multiline,
+          fieldState.invalid && inputLook.invalid,
+          input.style,
+        ]}
+      />
+    </Field>
+  );
+};
+
+export default TextField;
+
+const styles = StyleSheet.create({
+  input: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.md,
+  },
+  // Past its greatest height it scrolls inside, so the caret never slides under the keyboard.
+  multiline: {minHeight: 110, maxHeight: 180, textAlignVertical: 'top'},
+});

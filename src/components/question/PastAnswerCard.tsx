@@ -1,0 +1,39 @@
+import {useNavigation} from '@react-navigation/native';
+import type {AnswerRow} from '@running-q/contract';
+import Card from '../Card';
+import Hint from '../Hint';
+import Row from '../Row';
+import Tag from '../Tag';
+import Text from '../Text';
+import {ordinal, timeAgo} from '../wording';
+
+const PastAnswerCard = ({item: answer}: {item: AnswerRow}) => {
+  const navigation = useNavigation();
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('QuestionDetail', {
+          questionId: answer.questionId,
+          answerId: answer.id,
+        })
+      }>
+      <Text bold>{answer.questionTitle}</Text>
+      <Text size="small" numberOfLines={3}>
+        {answer.body}
+      </Text>
+      <Row spread wrap>
+        <Hint>
+          {ordinal(answer.order)} answer · {timeAgo(answer.createdAt)}
+        </Hint>
+        {answer.isBest && (
+          <Tag tone="highlight" icon="trophy" label="Best answer" />
+        )}
+        {answer.goodCount > 0 && (
+          <Tag icon="thumbs-up" label={`Good ${answer.goodCount}`} />
+        )}
+      </Row>
+    </Card>
+  );
+};
+
+export default PastAnswerCard;

@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+import type {Question} from '@running-q/contract';
+import Button from '../Button';
+import Callout from '../Callout';
+import {counted} from '../wording';
+
+/** Explains whatever is missing from a question, or will never come. */
+const QuestionNotes = ({question}: {question: Question}) => {
+  const navigation = useNavigation();
+  const {
+    author,
+    bestAnswerId,
+    hiddenReason,
+    hiddenAnswerCount,
+    removedAnswerCount,
+  } = question;
+  return (
+    <>
+      {hiddenReason !== null && (
+        <Callout
+          tone="error"
+          icon="eye-slash"
+          message={`An administrator hid this question: ${hiddenReason}`}
+        />
+      )}
+      {hiddenAnswerCount > 0 && (
+        <Callout
+          icon="eye-slash"
+          message={`${counted(hiddenAnswerCount, 'answer is', 'answers are')} hidden`}>
+          <Button
+            kind="link"
+            label="Blocked Users"
+            onPress={() => navigation.navigate('BlockedUsers')}
+          />
+        </Callout>
+      )}
+      {removedAnswerCount > 0 && (
+        <Callout
+          icon="eye-slash"
+          message={`An administrator removed ${counted(removedAnswerCount, 'answer', 'answers')}.`}
+        />
+      )}
+      {author.id === null && bestAnswerId === null && (
+        <Callout message="The asker has left, so no best answer will be chosen." />
+      )}
+    </>
+  );
+};
+
+export default QuestionNotes;

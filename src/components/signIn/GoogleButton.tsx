@@ -1,0 +1,23 @@
+import {useIsGoogleOffered, verifyGoogle} from '../../api/account';
+import {useSessionState} from '../../contexts/SessionContext';
+import ActionButton from '../ActionButton';
+import {useAction} from '../useAction';
+
+const GoogleButton = () => {
+  const {signIn} = useSessionState();
+  const action = useAction(async () => {
+    const signedIn = await verifyGoogle();
+    return signedIn && signIn(signedIn);
+  });
+  return (
+    useIsGoogleOffered() && (
+      <ActionButton
+        action={action}
+        kind="outline"
+        label="Continue with Google"
+      />
+    )
+  );
+};
+
+export default GoogleButton;

@@ -1,0 +1,23 @@
+import {format} from 'date-fns/format';
+import {formatDistanceToNowStrict} from 'date-fns/formatDistanceToNowStrict';
+import {parseISO} from 'date-fns/parseISO';
+
+export const MEDICAL_DISCLAIMER =
+  'Answers are shared experience, not medical advice. For pain, injury or illness, see a doctor.';
+
+/** The server's clock may be a little ahead, so the near future is "just now" too. */
+export const timeAgo = (time: string | number) =>
+  Date.now() - new Date(time).getTime() < 60_000
+    ? 'just now'
+    : formatDistanceToNowStrict(time, {addSuffix: true});
+
+/** parseISO reads a bare date as local, so a race day never slips to the day before. */
+export const dayOf = (time: string) => format(parseISO(time), 'd MMM yyyy');
+
+export const momentOf = (time: string) =>
+  format(parseISO(time), "d MMM yyyy 'at' HH:mm");
+
+export const counted = (count: number, one: string, many: string) =>
+  `${count} ${count === 1 ? one : many}`;
+
+export const ordinal = (order: number) => ['1st', '2nd', '3rd'][order - 1];

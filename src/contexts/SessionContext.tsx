@@ -1,0 +1,88 @@
+import {useEffect, useMemo, useState, type ReactNode} from 'react';
+import type {SignedIn} from '@running-q/contract';
+import {storeMe} from '../api/account';
+import {loadDrafts} from '../api/drafts';
+import {
+  beginSession,
+  onSessionEnd,
+  restoreSession,
+  type Session,
+} from '../api/session';
+import {keepCacheStored, restoreCache} from '../api/storedCache';
+import {cursor} from '../push/delivery';
+import {requiredContext} from './required';
+
+type SessionState = {
+  /** Undefined until the phone's saved sign-in has been read. */
+  session?: Session | null;
+  error?: Error;
+};
+
+type SessionValue = SessionState & {
+  restore: () => Promise<void>;
+  signIn: (signedIn: SignedIn) => Promise<void>;
+};
+
+const [SessionContext, useSessionState] =
+  requiredContext<SessionValue>('SessionProvider');
+export {useSessionState};
+
+/** For screens behind the sign-in. */
+export const useSession = (): Session => {
+  const {session} = useSessionState();
+  if (!session) {
+    throw new Error('This component needs a signed-in user.');
+  }
+  return session;
+};
+
+const SessionProvider = ({children}: {children: ReactNode}) => {
+  const [state, setState] = useState<SessionState>({});
+
+  const actions = useMemo(
+    () => ({
+      async restore() {
+        try {
+          const session = await restoreSession();
+          if (session) {
+            await Promise.all([restoreCache(session), loadDrafts(session)]);
+          }
+          setState({session: await restoreSession()});
+        } catch {
+          setState({
+            error: new Error(
+              "Your sign-in couldn't be read from this phone's storage.",
+            ),
+          });
+        }
+      },
+
+      async signIn({token, user}: SignedIn) {
+        const session = {token, userId: user.id};
+        await beginSession(session);
+        await Promise.all([
+          cursor.write(session, user.newestSeq),
+          loadDrafts(session),
+        ]);
+        storeMe(user);
+        setState({session});
+      },
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    actions.restore();
+    return onSessionEnd(() => setState({session: null}));
+  }, [actions]);
+
+  useEffect(
+    () => (state.session ? keepCacheStored(state.session) : undefined),
+    [state.session],
+  );
+
+  const value = useMemo(() => ({...state, ...actions}), [state, actions]);
+  return <SessionContext value={value}>{children}</SessionContext>;
+};
+
+export default SessionProvider;

@@ -1,0 +1,80 @@
+import {LIMITS} from '@running-q/contract';
+import ImagePicker, {type Options} from 'react-native-image-crop-picker';
+import {isCameraAllowed} from './permissions';
+
+export type PhotoSource = 'camera' | 'library';
+
+export type Photo = {
+  uri: string;
+  /** The picker's full-size copy, which lies beside the compressed one. */
+  originalName?: string;
+};
+
+export class PhotoAccessDenied extends Error {
+  constructor(source: PhotoSource) {
+    super(
+      `Running Q isn't allowed to use your ${source === 'camera' ? 'camera' : 'photos'}. You can allow it in the device settings.`,
+    );
+  }
+}
+
+const OPTIONS = {
+  mediaType: 'photo',
+  compressImageMaxWidth: LIMITS.imageSide,
+  compressImageMaxHeight: LIMITS.imageSide,
+  compressImageQuality: 0.8,
+  forceJpg: true,
+} satisfies Options;
+
+/** Photos that a form still holds. */
+const photosInUse = new Set<Photo>();
+
+/** Resolves with null if the runner backs out. */
+export const pickPhoto = async (source: PhotoSource): Promise<Photo | null> => {
+  if (source === 'camera' && !(await isCameraAllowed())) {
+    throw new PhotoAccessDenied(source);
+  }
+  const picking =
+    source === 'camera'
+      ? ImagePicker.openCamera(OPTIONS)
+      : ImagePicker.openPicker(OPTIONS);
+  const image = await picking.catch((error: Error & {code?: string}) => {
+    if (error.code === 'E_PICKER_CANCELLED') {
+      return null;
+    }
+    throw error.code?.endsWith('_PERMISSION')
+      ? new PhotoAccessDenied(source)
+      : error;
+  });
+  if (!image) {
+    return null;
+  }
+  const photo = {
+    uri: image.path.startsWith('/') ? `file://${image.path}` : image.path,
+    originalName: image.filename,
+  };
+  if (image.size > LIMITS.imageBytes) {
+    await deletePhoto(photo);
+    throw new Error(
+      `That photo is over ${LIMITS.imageBytes / 1024 / 1024} MB even when compressed. Please choose another.`,
+    );
+  }
+  photosInUse.add(photo);
+  return photo;
+};
+
+/** Deletes the picker's temporary copies. The photo in the runner's own library is untouched. */
+export const deletePhoto = async (photo: Photo) => {
+  const {uri, originalName} = photo;
+  const folder = uri.slice(0, uri.lastIndexOf('/') + 1);
+  const copies = originalName ? [uri, folder + originalName] : [uri];
+  // Not every platform makes every copy, and a missing one rejects.
+  await Promise.allSettled(copies.map(copy => ImagePicker.cleanSingle(copy)));
+  photosInUse.delete(photo);
+  if (photosInUse.size === 0) {
+    await deleteLeftoverPhotos();
+  }
+};
+
+/** Empties the picker's folder, which a killed app may have left full. */
+export const deleteLeftoverPhotos = () => ImagePicker.clean().catch(() => {});

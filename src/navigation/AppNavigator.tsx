@@ -1,0 +1,38 @@
+import {useMeQuery} from '../api/account';
+import {useSessionState} from '../contexts/SessionContext';
+import Onboarding from '../screens/Onboarding';
+import SignIn from '../screens/SignIn';
+import Starting from '../screens/Starting';
+import MemberStack from './MemberStack';
+import Stack, {StackScreen} from './Stack';
+
+const AccountNavigator = () => {
+  const onboarded = useMeQuery(me => me.onboarded);
+  if (onboarded.data === undefined) {
+    return <Starting source={onboarded} />;
+  }
+  return onboarded.data ? (
+    <MemberStack />
+  ) : (
+    <Stack>
+      <StackScreen name="Onboarding" component={Onboarding} />
+    </Stack>
+  );
+};
+
+/** A visitor's stack holds no member's screen, so signing out leaves none behind. */
+const AppNavigator = () => {
+  const {session, error = null, restore} = useSessionState();
+  if (session === undefined) {
+    return <Starting source={{error, isPaused: false, refetch: restore}} />;
+  }
+  return session ? (
+    <AccountNavigator />
+  ) : (
+    <Stack>
+      <StackScreen name="SignIn" component={SignIn} />
+    </Stack>
+  );
+};
+
+export default AppNavigator;

@@ -1,0 +1,61 @@
+import type {Notification} from '@running-q/contract';
+import {
+  createChannels,
+  dismiss,
+  display,
+  displayed,
+  isAuthorized,
+} from './tray';
+
+const SHOWN_ONE_BY_ONE = 5;
+
+/**
+ * Puts events in the tray, oldest first. It may be given the same events again, if the app was killed before
+ * it stored its cursor, and still leaves each standing once: by itself or in the summary.
+ */
+export const announce = async (userId: string, events: Notification[]) => {
+  if (!(await isAuthorized())) {
+    return;
+  }
+  await createChannels();
+  const summary = (await displayed()).find(entry => entry.type === 'summary');
+  const news = events.filter(event => event.seq > (summary?.seq ?? 0));
+  const newest = news.at(-1);
+
+  if (newest && news.length > SHOWN_ONE_BY_ONE) {
+    const count = (summary?.count ?? 0) + news.length;
+    await dismiss(entry => news.some(event => event.id === entry.id));
+    await display(
+      {
+        id: 'summary',
+        type: 'summary',
+        seq: newest.seq,
+        count,
+        userId,
+        questionId: null,
+        answerId: null,
+        actorId: null,
+      },
+      {
+        title: `${count} new notifications`,
+        body: 'Open Running Q to read them.',
+      },
+    );
+    return;
+  }
+  for (const {
+    id,
+    seq,
+    type,
+    questionId,
+    answerId,
+    actorId,
+    title,
+    body,
+  } of news) {
+    await display(
+      {id, seq, type, questionId, answerId, actorId, userId},
+      {title, body},
+    );
+  }
+};

@@ -1,0 +1,126 @@
+import {
+  STREAM_PATH,
+  type Notification,
+  type PhoneFrame,
+  type ServerFrame,
+} from '@running-q/contract';
+import type {Session} from '../api/session';
+import {serverUrl} from '../device/settings';
+import {cursorOf, deliver, lastCheckedAt} from './delivery';
+import {registeredToken} from './registration';
+
+/** One WebSocket, from its hello to its end. Once ended it ignores whatever the native socket still reports. */
+export class Connection {
+  /** When the server accepted the hello. */
+  readyAt: number | null = null;
+
+  private readonly session: Session;
+  private readonly replyWithinMs: number;
+  private readonly onLost: (closeCode?: number) => void;
+  private readonly socket = new WebSocket(
+    serverUrl.replace(/^http/, 'ws') + STREAM_PATH,
+  );
+  private readonly received: Notification[] = [];
+  private phase: 'collectingBacklog' | 'idle' | 'delivering' | 'ended' =
+    'collectingBacklog';
+  private awaited: {
+    since: number;
+    deadline: ReturnType<typeof setTimeout>;
+  } | null = null;
+
+  constructor(
+    session: Session,
+    replyWithinMs: number,
+    onLost: (closeCode?: number) => void,
+  ) {
+    this.session = session;
+    this.replyWithinMs = replyWithinMs;
+    this.onLost = onLost;
+    this.socket.onopen = () => this.sayHello().catch(() => this.lose());
+    this.socket.onmessage = ({data}) =>
+      this.hear(JSON.parse(data)).catch(() => this.lose());
+    this.socket.onclose = ({code}) => this.lose(code);
+    this.socket.onerror = () => this.lose();
+    this.awaitReply();
+  }
+
+  /** A dead socket can look open for hours. Only an answered ping shows that it works. */
+  ping() {
+    if (!this.awaited) {
+      this.send({type: 'ping'});
+      this.awaitReply();
+    } else if (Date.now() - this.awaited.since > this.replyWithinMs) {
+      // The deadline's timer stalls while the phone sleeps.
+      this.lose();
+    }
+  }
+
+  end() {
+    this.phase = 'ended';
+    this.stopAwaiting();
+    this.socket.close();
+  }
+
+  private async sayHello() {
+    const [after, pushToken] = await Promise.all([
+      cursorOf(this.session),
+      registeredToken.read(this.session),
+    ]);
+    if (this.phase === 'ended') {
+      // On Android, closing a socket that was still connecting did nothing.
+      return this.socket.close();
+    }
+    this.send({type: 'hello', session: this.session.token, pushToken, after});
+  }
+
+  private async hear(frame: ServerFrame) {
+    if (this.phase === 'ended') {
+      return;
+    }
+    if (frame.type === 'ready') {
+      this.readyAt = Date.now();
+      // The pong queues behind the missed events, so they can be delivered as one batch.
+      this.send({type: 'ping'});
+    } else if (frame.type === 'event') {
+      this.received.push(frame.event);
+      await this.deliverReceived();
+    } else if (frame.type === 'pong') {
+      this.stopAwaiting();
+      this.phase = this.phase === 'collectingBacklog' ? 'idle' : this.phase;
+      await this.deliverReceived();
+      await lastCheckedAt.write(this.session, Date.now());
+    }
+  }
+
+  /** After a failure nothing more is delivered from this socket, or the cursor would pass what failed. */
+  private async deliverReceived() {
+    while (this.phase === 'idle' && this.received.length > 0) {
+      this.phase = 'delivering';
+      await deliver(this.session, this.received.splice(0));
+      this.phase = this.phase === 'delivering' ? 'idle' : this.phase;
+    }
+  }
+
+  private send(frame: PhoneFrame) {
+    this.socket.send(JSON.stringify(frame));
+  }
+
+  private awaitReply() {
+    this.awaited = {
+      since: Date.now(),
+      deadline: setTimeout(() => this.lose(), this.replyWithinMs),
+    };
+  }
+
+  private stopAwaiting() {
+    clearTimeout(this.awaited?.deadline);
+    this.awaited = null;
+  }
+
+  private lose(closeCode?: number) {
+    if (this.phase !== 'ended') {
+      this.end();
+      this.onLost(closeCode);
+    }
+  }
+}

@@ -1,0 +1,80 @@
+import type {Notification, Page} from '@running-q/contract';
+import pLimit from 'p-limit';
+import {callApi} from '../api/client';
+import {cachedBlocks, syncBlocks} from '../api/safety';
+import {accountValue, currentSession, type Session} from '../api/session';
+import {announce} from './announce';
+import type {MessageHandler} from './PushGateway';
+import {dismiss} from './tray';
+
+/** The seq of the last event that this phone has dealt with. */
+export const cursor = accountValue<number>('cursor');
+export const lastCheckedAt = accountValue<number>('lastCheckedAt');
+
+export const messageHandlers = new Set<MessageHandler>();
+
+const inTurn = pLimit(1);
+
+/** iOS keeps the keychain across a reinstall but not the cursor. The phone then starts afresh, at the newest event. */
+export const cursorOf = (session: Session) =>
+  inTurn(async () => {
+    const stored = await cursor.read(session);
+    if (stored !== null) {
+      return stored;
+    }
+    const {newestSeq} = await callApi('GET /me', {});
+    await cursor.write(session, newestSeq);
+    return newestSeq;
+  });
+
+/** The server holds such events back too, so one that arrives either raced a block or follows an unblock on another phone. */
+const withoutBlocked = async (session: Session, events: Notification[]) => {
+  const allowedBy = (blocked: string[]) =>
+    events.filter(
+      ({actorId}) => actorId === null || !blocked.includes(actorId),
+    );
+  const cached = await cachedBlocks(session);
+  return allowedBy(cached).length === events.length
+    ? events
+    : allowedBy(await syncBlocks(session).catch(() => cached));
+};
+
+/**
+ * Every event passes through here, from the socket or a fetch, one batch at a time. The cursor moves last,
+ * so a failure or a kill on the way repeats a batch and never skips one.
+ */
+export const deliver = (session: Session, events: Notification[]) =>
+  inTurn(async () => {
+    const seen = (await cursor.read(session)) ?? 0;
+    const unseen = events.filter(event => event.seq > seen);
+    const newest = unseen.at(-1);
+    if (!newest) {
+      return;
+    }
+    const wanted = await withoutBlocked(session, unseen);
+    if (session === currentSession()) {
+      await announce(session.userId, wanted);
+      wanted.forEach(event =>
+        messageHandlers.forEach(handler => handler(event)),
+      );
+      await cursor.write(session, newest.seq);
+    }
+  });
+
+/** Fetches and delivers whatever the phone has missed. */
+export const catchUp = async (session: Session) => {
+  for (
+    let after: string | null = String(await cursorOf(session));
+    after !== null;
+  ) {
+    const page: Page<Notification> = await callApi('GET /push/events', {
+      query: {after},
+    });
+    await deliver(session, page.items);
+    after = page.nextCursor;
+  }
+  await lastCheckedAt.write(session, Date.now());
+};
+
+/** Waits its turn, so that a delivery under way cannot put anything back. */
+export const emptyTray = () => inTurn(() => dismiss(() => true));

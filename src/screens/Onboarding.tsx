@@ -1,0 +1,71 @@
+import {LENGTHS, onboarding} from '@running-q/contract';
+import {StyleSheet} from 'react-native';
+import {signOut, useOnboard} from '../api/account';
+import ActionButton from '../components/ActionButton';
+import Button from '../components/Button';
+import Card from '../components/Card';
+import Column from '../components/Column';
+import EmptyState from '../components/EmptyState';
+import SwitchField from '../components/form/SwitchField';
+import TextField from '../components/form/TextField';
+import {useSchemaForm} from '../components/form/useSchemaForm';
+import {useSubmit} from '../components/form/useSubmit';
+import Hint from '../components/Hint';
+import Screen from '../components/Screen';
+import Scroller from '../components/Scroller';
+import {MEDICAL_DISCLAIMER} from '../components/wording';
+import {useSession} from '../contexts/SessionContext';
+import type {ScreenProps} from '../navigation/routes';
+
+const Onboarding = ({navigation}: ScreenProps<'Onboarding'>) => {
+  const onboard = useOnboard();
+  const session = useSession();
+  const form = useSchemaForm(onboarding, {nickname: '', acceptTerms: false});
+  const start = useSubmit(form, body => onboard({body}));
+
+  return (
+    <Screen>
+      <Scroller>
+        <Column gap="md" style={styles.page}>
+          <EmptyState
+            icon="running"
+            title="What should we call you?"
+            advice="Other runners see your nickname, never your email address."
+          />
+          <TextField
+            control={form.control}
+            name="nickname"
+            label="Nickname"
+            length={LENGTHS.nickname}
+            autoCorrect={false}
+          />
+          <Card>
+            <Hint>{MEDICAL_DISCLAIMER}</Hint>
+            <Button
+              kind="link"
+              label="Read the terms"
+              onPress={() => navigation.navigate('Terms')}
+            />
+            <SwitchField
+              control={form.control}
+              name="acceptTerms"
+              label="I accept the terms"
+            />
+          </Card>
+          <ActionButton action={start} label="Get started" />
+          <Button
+            kind="link"
+            label="Sign out"
+            onPress={() => signOut(session)}
+          />
+        </Column>
+      </Scroller>
+    </Screen>
+  );
+};
+
+export default Onboarding;
+
+const styles = StyleSheet.create({
+  page: {flexGrow: 1, justifyContent: 'center'},
+});

@@ -1,0 +1,105 @@
+import {useRef} from 'react';
+import {View, type LayoutChangeEvent, type ScrollView} from 'react-native';
+import {DRAFT_NAMES} from '../api/drafts';
+import {cachedRow} from '../api/questionCache';
+import {useQuestion} from '../api/questions';
+import Header from '../components/Header';
+import Heading from '../components/Heading';
+import Hint from '../components/Hint';
+import MarkAsRead from '../components/MarkAsRead';
+import NotLoaded, {shownData} from '../components/NotLoaded';
+import SafetyMenu from '../components/people/SafetyMenu';
+import AnswerCard from '../components/question/AnswerCard';
+import AnswerInvitation from '../components/question/AnswerInvitation';
+import AskerActions from '../components/question/AskerActions';
+import QuestionBody from '../components/question/QuestionBody';
+import QuestionNotes from '../components/question/QuestionNotes';
+import SlotRing from '../components/question/SlotRing';
+import UnsentDraft from '../components/question/UnsentDraft';
+import Row from '../components/Row';
+import Screen from '../components/Screen';
+import Scroller from '../components/Scroller';
+import {MEDICAL_DISCLAIMER} from '../components/wording';
+import {useSession} from '../contexts/SessionContext';
+import type {ScreenProps} from '../navigation/routes';
+import {space} from '../theme';
+
+const QuestionDetail = ({route: {params}}: ScreenProps<'QuestionDetail'>) => {
+  const {questionId, answerId} = params;
+  const {userId} = useSession();
+  const source = useQuestion(questionId);
+  const question = shownData(source);
+  const summary =
+    question ?? (source.error ? undefined : cachedRow(questionId));
+
+  const scrollRef = useRef<ScrollView>(null);
+  const scrolledFor = useRef<typeof params>(undefined);
+  const scrollToSought = ({nativeEvent}: LayoutChangeEvent) => {
+    if (scrolledFor.current !== params) {
+      scrolledFor.current = params;
+      scrollRef.current?.scrollTo({y: nativeEvent.layout.y - space.sm});
+    }
+  };
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Question"
+          action={
+            question && (
+              <SafetyMenu
+                targetType="question"
+                targetId={questionId}
+                author={question.author}
+              />
+            )
+          }
+        />
+      }>
+      <MarkAsRead questionId={questionId} />
+      {/* A tapped notification may point this same screen somewhere else. */}
+      <Scroller
+        key={`${questionId} ${answerId}`}
+        scrollRef={scrollRef}
+        onRefresh={source.refetch}>
+        {summary && <QuestionBody question={summary} />}
+        {question ? (
+          <>
+            <Row spread>
+              <Heading>Answers</Heading>
+              <SlotRing taken={question.answerCount} size={48} />
+            </Row>
+            {question.answers.map(answer => (
+              <View
+                key={answer.id}
+                onLayout={answer.id === answerId ? scrollToSought : undefined}>
+                <AnswerCard answer={answer} isSought={answer.id === answerId} />
+              </View>
+            ))}
+            <QuestionNotes question={question} />
+            <AskerActions question={question} />
+            <AnswerInvitation question={question} />
+            {!question.can.answer && (
+              <UnsentDraft
+                name={DRAFT_NAMES.answer(questionId)}
+                posted={
+                  question.answers.find(answer => answer.answerer.id === userId)
+                    ?.body
+                }
+              />
+            )}
+            <Hint centered>{MEDICAL_DISCLAIMER}</Hint>
+          </>
+        ) : (
+          <NotLoaded
+            source={source}
+            goneTitle="This question is no longer available"
+          />
+        )}
+      </Scroller>
+    </Screen>
+  );
+};
+
+export default QuestionDetail;
