@@ -26,8 +26,9 @@ const HARMLESS = new Set([
   'URL.canParse in node_modules/zod/v4/core/schemas.js',
   // A private function of the same name.
   'structuredClone in node_modules/react-native/src/private/webapis/structuredClone/structuredClone.js',
-  // The library's index brings it along; the app never calls it.
+  // The app never calls intlFormatDistance or clearQueue.
   'Intl.RelativeTimeFormat in node_modules/date-fns/intlFormatDistance.js',
+  'AbortSignal.abort in node_modules/p-limit/index.js',
 ]);
 
 const usesOfHermesGaps = (code, sourceAt) =>
