@@ -1,6 +1,7 @@
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import pino from 'pino';
 import {grantAdmin} from '../src/accounts/administrators';
 import {ImageFiles} from '../src/images/files';
@@ -99,6 +100,8 @@ export const startCommunity = async ({onDisk = false, ...options} = {}) => {
     /** Stops the server, runs `meanwhile`, and starts it again on the same port. */
     async restart(meanwhile = () => {}) {
       await server.stop();
+      // After one whole turn of the event loop, fetch has seen its idle connections close.
+      await nextTurn().then(nextTurn);
       await meanwhile();
       server = await start(Number(new URL(url).port));
     },
