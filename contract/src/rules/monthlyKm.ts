@@ -1,5 +1,6 @@
 import {LIMITS} from '../limits';
 import type {Reading} from './reading';
+import {plainForm} from './text';
 
 const KILOMETRES = /^(\d+(?:[.,]\d+)?)\s*(?:kms?|k|キロ)?$/;
 const THOUSANDS_OR_DECIMALS = /^[1-9][.,]\d{3}$/;
@@ -16,7 +17,7 @@ export const readMonthlyKm = (
   if (typeof typed === 'number') {
     return withinLimit(typed);
   }
-  const text = typed?.normalize('NFKC').trim().toLowerCase();
+  const text = plainForm(typed ?? '');
   if (!text) {
     return {value: null};
   }

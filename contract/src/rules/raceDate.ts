@@ -1,4 +1,5 @@
 import type {Reading} from './reading';
+import {plainForm} from './text';
 
 const YEAR_FIRST =
   /^(\d{4})[-‐–−ー/.年 ] ?(\d\d?)[-‐–−ー/.月 ] ?(\d\d?)[日.]?$/;
@@ -11,7 +12,7 @@ export const readRaceDate = (
   typed: string,
   now = Date.now(),
 ): Reading<string> => {
-  const text = typed.normalize('NFKC').trim();
+  const text = plainForm(typed);
   const [, year, month, day] =
     YEAR_FIRST.exec(text) ?? DIGITS_ONLY.exec(text) ?? [];
   if (!year || !month || !day) {

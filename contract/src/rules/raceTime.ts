@@ -1,6 +1,7 @@
 import {LIMITS} from '../limits';
 import {DISTANCE_METRES, type Distance, type RaceEvent} from '../vocabulary';
 import type {Reading} from './reading';
+import {plainForm} from './text';
 
 /** Seconds a kilometre. The range is under 60-fold, so m:ss and h:mm never both fit. */
 const PLAUSIBLE_PACE = {min: 90, max: 1800};
@@ -9,20 +10,19 @@ const THREE_PARTS = /^(\d+):(\d\d?):(\d\d?)(?:\.(\d+))?$/;
 const THREE_DOTTED_PARTS = /^(\d+)\.(\d\d)\.(\d\d)$/;
 const TWO_PARTS = /^(\d+):(\d\d?)(?:\.(\d+))?$/;
 const HOURS_AND_MINUTES = /^(\d+)h(\d\d?)$/;
+/** A bare figure straight after the hours is never seconds. */
 const WITH_UNITS =
-  /^(?=.*[hms])(?:(\d+)h)?(?:(\d+)[m:])?(?:(\d+)(?:[.s](\d+))?s?)?$/;
+  /^(?=.*[hms])(?!.*h[\d.]+$)(?:(\d+)h)?(?:(\d+)[m:])?(?:(\d+)(?:[.s](\d+))?s?)?$/;
 
 const NOT_A_TIME = 'Write the time as h:mm:ss, such as 2:59:30.';
 
 /** Reduces every way to write a unit to h, m or s. */
 const normalize = (typed: string) =>
-  typed
-    .normalize('NFKC')
-    .toLowerCase()
+  plainForm(typed)
     .replace(/(\d)\s+(?=\d)/g, '$1:')
     .replace(/\s/g, '')
     .replace(/,/g, '.')
-    .replace(/hours?|hrs?|時間/g, 'h')
+    .replace(/hours?|hrs?|時間|°/g, 'h')
     .replace(/seconds?|secs?|秒|["“”]|['‘’′]{2}/g, 's')
     .replace(/minutes?|mins?|分|['‘’′]/g, 'm');
 

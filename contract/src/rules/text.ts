@@ -2,15 +2,19 @@ import {splitGraphemes} from 'unicode-segmenter/grapheme';
 
 // eslint-disable-next-line no-control-regex
 const CONTROLS = /[\0-\x08\x0e-\x1f\x7f-\x9f]/g;
+const WHOLE_OR_HALF_PAIR = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
+const IGNORABLE = /\p{Default_Ignorable_Code_Point}/gu;
 // U+2800, the empty Braille cell, draws nothing but is not classed as ignorable.
 const INVISIBLE = /^[\p{Default_Ignorable_Code_Point}\u2800]+$/u;
 const BLANK = /^[\s\p{Default_Ignorable_Code_Point}\u2800]+$/u;
 
 /** Splits text into graphemes, with LF line ends and nothing blank at either end. */
 export const toCharacters = (text: string): string[] => {
-  const characters = [
-    ...splitGraphemes(text.replace(CONTROLS, '').replace(/\r\n?/g, '\n')),
-  ];
+  const storable = text
+    .replace(WHOLE_OR_HALF_PAIR, '$1')
+    .replace(CONTROLS, '')
+    .replace(/\r\n?/g, '\n');
+  const characters = [...splitGraphemes(storable)];
   const isInk = (character: string) => !BLANK.test(character);
   return characters.slice(
     characters.findIndex(isInk),
@@ -25,12 +29,14 @@ export const countVisible = (characters: string[]): number =>
 export const countCharacters = (text: string): number =>
   countVisible(toCharacters(text));
 
+/** A figure or an address without what keyboards and pasting add: case, full width, invisible marks and outer spaces. */
+export const plainForm = (typed: string): string =>
+  typed.normalize('NFKC').replace(IGNORABLE, '').trim().toLowerCase();
+
 /** Whether a reader would take two names for the same, whatever their case, width or spacing. */
 export const looksTheSame = (left: string, right: string): boolean => {
   const skeleton = (name: string) =>
-    [...name.normalize('NFKC').toLowerCase()]
-      .filter(point => !BLANK.test(point))
-      .join('');
+    [...plainForm(name)].filter(point => !BLANK.test(point)).join('');
   return skeleton(left) === skeleton(right);
 };
 

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {LENGTHS, LIMITS} from '../limits';
-import {looksTheSame} from '../rules/text';
+import {looksTheSame, plainForm} from '../rules/text';
 import {WITHDRAWN_NICKNAME} from '../vocabulary';
 import {count, id, line, rank, text} from './fields';
 
@@ -8,9 +8,7 @@ const NOT_AN_ADDRESS = 'Enter an email address, such as name@example.com.';
 
 export const email = z
   .string(NOT_AN_ADDRESS)
-  .normalize('NFKC')
-  .trim()
-  .toLowerCase()
+  .overwrite(plainForm)
   .max(254, {error: NOT_AN_ADDRESS, abort: true})
   .regex(z.regexes.html5Email, NOT_AN_ADDRESS)
   .regex(/@.+\./, NOT_AN_ADDRESS);
@@ -19,8 +17,7 @@ const NOT_A_CODE = `Enter the ${LIMITS.codeDigits}-digit code from the email.`;
 
 const code = z
   .string(NOT_A_CODE)
-  .normalize('NFKC')
-  .overwrite(typed => typed.replace(/[\s-]/g, ''))
+  .overwrite(typed => plainForm(typed).replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${LIMITS.codeDigits}}$`), NOT_A_CODE);
 
 // Keyboards differ in how they encode an accented letter.

@@ -30,7 +30,8 @@ export const runnerProfileEdit = z.object({
       bests => new Set(bests.map(best => best.distance)).size === bests.length,
       ONE_PER_DISTANCE,
     )
-    .default([]),
+    .nullish()
+    .transform(bests => bests ?? []),
   goals: text('Goals', LENGTHS.goals)
     .nullish()
     .transform(goals => goals ?? ''),

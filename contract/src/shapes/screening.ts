@@ -29,7 +29,7 @@ const resultUrl = z
   .max(500, {error: 'A link can have at most 500 characters.', abort: true})
   // Browsers hide the scheme, so people type links without one.
   .overwrite(typed =>
-    /^[\w-]+(\.[\w-]+)+(\/|$)/.test(typed) ? `https://${typed}` : typed,
+    /^[\w-]+(\.[\w-]+)+([/?#]|$)/.test(typed) ? `https://${typed}` : typed,
   )
   .regex(/^https?:\/\/[^\s/\\@?#]+([/?#]\S*)?$/i, NOT_A_LINK);
 
