@@ -27,7 +27,8 @@ export const LIMITS = {
   monthlyKm: 3000,
   raceSeconds: 1000 * 3600 - 1,
   pageSize: 20,
-  searchWords: 12,
+  /** As many as a title can hold, since people paste titles. */
+  searchWords: 40,
   unreadCount: 999,
   codeDigits: 6,
   codeMinutes: 10,
