@@ -23,6 +23,7 @@ CREATE TABLE users (
   role              TEXT AS (CASE WHEN is_admin THEN 'admin' WHEN rank NOTNULL THEN 'answerer' ELSE 'user' END),
   CHECK (rank ISNULL OR screened)
 ) STRICT;
+CREATE INDEX administrators ON users (is_admin) WHERE is_admin = 1;
 
 CREATE TABLE credentials (
   user_id        INTEGER PRIMARY KEY REFERENCES users,
@@ -206,6 +207,14 @@ CREATE TRIGGER points_paid AFTER INSERT ON point_entries BEGIN
   UPDATE users
   SET points = points + new.amount, best_answer_count = best_answer_count + (new.reason = 'best_answer')
   WHERE id = new.user_id;
+END;
+
+-- REPLACE would get past the keys, and fires no delete trigger.
+CREATE TRIGGER points_paid_once BEFORE INSERT ON point_entries
+WHEN EXISTS (SELECT 1 FROM point_entries WHERE id = new.id)
+  OR EXISTS (SELECT 1 FROM point_entries WHERE (question_id, user_id, reason) = (new.question_id, new.user_id, new.reason))
+BEGIN
+  SELECT RAISE(ABORT, 'points are paid once for a user, question and reason');
 END;
 
 CREATE TRIGGER point_entries_never_change BEFORE UPDATE ON point_entries BEGIN
