@@ -1,16 +1,23 @@
 import {WITHDRAWN_NICKNAME} from '@running-q/contract';
 import {forgetApplications} from '../screening/applications';
 import {indexPerson} from '../search/indexing';
+import {asId} from '../store/fragments';
 import {sql} from '../store/sql';
 import type {Tx} from '../store/store';
 import {endAllSessions, type Viewer} from './sessions';
 
+// Others' stored replies: an asker's can name an answerer, and an administrator's can hold a member or an application.
+const deleteRepliesAbout = sql`
+  DELETE FROM idempotent_replies
+  WHERE user_id IN (
+      SELECT q.author_id FROM answers a JOIN questions q ON q.id = a.question_id WHERE a.answerer_id = @userId
+      UNION ALL
+      SELECT id FROM users WHERE is_admin = 1)
+    AND (instr(reply, format('{"id":"%d","nickname"', @userId))
+      OR (reply -> 'photoNeeded' NOTNULL AND reply ->> 'id' IN (SELECT ${asId('id')} FROM applications WHERE user_id = @userId)))`;
+
 /** Run in order, each with @userId. */
 const ERASURES = [
-  // A stored reply to an asker can name the runners who answered them.
-  sql`DELETE FROM idempotent_replies
-      WHERE user_id IN (SELECT q.author_id FROM answers a JOIN questions q ON q.id = a.question_id WHERE a.answerer_id = @userId)
-        AND instr(reply, format('{"id":"%d","nickname"', @userId))`,
   sql`DELETE FROM idempotent_replies WHERE user_id = @userId`,
   sql`DELETE FROM credentials WHERE user_id = @userId`,
   sql`DELETE FROM profiles WHERE user_id = @userId`,
@@ -28,6 +35,7 @@ const ERASURES = [
 
 /** Deletes who the user was. What they wrote for others stays, with no name on it. */
 export const withdrawAccount = (tx: Tx, {id: userId}: Viewer) => {
+  tx.run(deleteRepliesAbout, {userId});
   forgetApplications(tx, userId);
   endAllSessions(tx, userId);
   ERASURES.forEach(erasure =>
