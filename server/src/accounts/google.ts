@@ -55,7 +55,8 @@ export const googleVerifier = (
 };
 
 const selectBySubject = sql<number>`SELECT user_id FROM credentials WHERE google_subject = @subject`;
-const linkSubject = sql`UPDATE credentials SET google_subject = @subject WHERE user_id = @userId`;
+const linkSubject = sql`
+  UPDATE credentials SET google_subject = @subject WHERE user_id = @userId AND google_subject ISNULL`;
 
 export const accountForGoogle = (
   tx: Tx,
@@ -65,10 +66,9 @@ export const accountForGoogle = (
   if (known) {
     return known;
   }
-  if (!email) {
-    return createAccount(tx, {email, subject});
-  }
-  const userId = accountFor(tx, email);
-  tx.run(linkSubject, {userId, subject});
-  return userId;
+  // An address that has passed to a new subject does not bring its last holder's account along.
+  const userId = email && accountFor(tx, email);
+  return userId && tx.run(linkSubject, {userId, subject})
+    ? userId
+    : createAccount(tx, {email: null, subject});
 };
