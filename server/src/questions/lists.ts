@@ -39,6 +39,8 @@ const FEEDS: Record<
       FROM follows f CROSS JOIN participations p ON p.user_id = f.followee_id
       WHERE f.follower_id = @viewer AND ${notBlocked('f.followee_id')} AND p.question_id < @before ${inCategory}
         AND (SELECT ${QUESTION_LISTED} FROM questions q WHERE q.id = p.question_id)
+        AND NOT EXISTS (
+          SELECT 1 FROM answers WHERE question_id = p.question_id AND answerer_id = p.user_id AND hidden_reason NOTNULL)
       ORDER BY p.question_id DESC ${PAGE_LIMIT})`,
   ),
 
