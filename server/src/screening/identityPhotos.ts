@@ -45,8 +45,12 @@ export const requestPhoto = (
   applicationId: number,
   reason: string,
 ) => {
-  askForPhoto(tx, decidable(tx, admin, applicationId), reason);
-  audit(tx, admin, 'request_photo', {type: 'application', id: applicationId});
+  const standing = decidable(tx, admin, applicationId);
+  // While pending, the only reason stored is that of an unmet request, so the same one is a double tap.
+  if (standing.reason !== reason) {
+    askForPhoto(tx, standing, reason);
+    audit(tx, admin, 'request_photo', {type: 'application', id: applicationId});
+  }
   return viewApplication(tx, applicationId);
 };
 

@@ -15,11 +15,12 @@ export type Standing = {
   userId: number;
   status: ApplicationStatus;
   photoKey: string | null;
+  reason: string | null;
   presentRank: Rank | null;
 };
 
 const selectStanding = sql<Standing>`
-  SELECT p.id, p.user_id AS userId, p.status, p.id_image_key AS photoKey, u.rank AS presentRank
+  SELECT p.id, p.user_id AS userId, p.status, p.id_image_key AS photoKey, p.reason, u.rank AS presentRank
   FROM applications p JOIN users u ON u.id = p.user_id
   WHERE p.id = @applicationId`;
 
