@@ -25,10 +25,11 @@ const openCase = sql<number>`
   ON CONFLICT DO UPDATE SET status = 'open'
   RETURNING id`;
 
-const insertReport = sql`
+/** Only a close request may be filed again, and its new note replaces the old. */
+const storeReport = sql`
   INSERT INTO reports (case_id, reporter_id, reason, note, reported_text, created_at)
   VALUES (@caseId, @reporterId, @reason, @note, @text, @now)
-  ON CONFLICT DO NOTHING`;
+  ON CONFLICT DO UPDATE SET reason = @reason, note = @note, created_at = @now WHERE @asksToClose`;
 
 export const fileReport = (tx: Tx, viewer: Viewer, report: NewReport) => {
   const target = toTarget(report);
@@ -41,15 +42,16 @@ export const fileReport = (tx: Tx, viewer: Viewer, report: NewReport) => {
   }
 
   const caseId = tx.value(openCase, {...target, authorId});
-  const isNew = tx.run(insertReport, {
+  const stored = tx.run(storeReport, {
     caseId,
     reporterId: viewer.id,
     reason: report.reason,
     note: report.note ?? '',
     text,
+    asksToClose: Number(asksToClose),
     now: tx.now,
   });
-  if (!isNew && !asksToClose) {
+  if (!stored) {
     throw new ApiError('already_reported');
   }
 };
