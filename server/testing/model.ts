@@ -1,0 +1,321 @@
+// The product's rules over plain objects. It shares no code with the server, so that each checks the other.
+
+const DAY = 24 * 3600 * 1000;
+const ORDER_POINTS = [30, 20, 10];
+const BONUS = {S: 200, A: 150, B: 100};
+const UNSETTLED = ['open', 'full'];
+
+export const newUser = facts => ({
+  rank: null,
+  points: 0,
+  blocked: new Set(),
+  followed: new Set(),
+  reported: new Set(),
+  /** Stays with the address when its account is withdrawn. */
+  wait: {until: 0},
+  ...facts,
+});
+
+export const statusOf = question =>
+  question.hidden ? 'hidden' : question.state;
+
+export const openQuestionOf = ({questions}, user) =>
+  questions.find(
+    question =>
+      question.author === user && UNSETTLED.includes(statusOf(question)),
+  );
+
+export const isListedFor = (user, question) =>
+  ['open', 'full', 'completed'].includes(statusOf(question)) &&
+  !user.blocked.has(question.author);
+
+export const seesQuestion = (user, question) =>
+  question.author === user || isListedFor(user, question);
+
+export const seesAnswer = (user, answer) =>
+  seesQuestion(user, answer.question) &&
+  !answer.hidden &&
+  !user.blocked.has(answer.author);
+
+/** Its asker can neither withdraw it nor choose an answer. */
+export const isStuck = question =>
+  UNSETTLED.includes(statusOf(question)) &&
+  question.answers.length > 0 &&
+  !question.answers.some(answer => seesAnswer(question.author, answer));
+
+const tell = (world, user, type, actor) => {
+  if (!user.left && !user.blocked.has(actor)) {
+    world.events.push(`${type} to ${user.name}`);
+  }
+};
+
+const onQuestion = (user, question) => ({
+  suspended: user.suspended,
+  not_found: !seesQuestion(user, question),
+});
+const onAnswer = (user, answer) => ({
+  suspended: user.suspended,
+  not_found: !seesAnswer(user, answer),
+});
+const asAsker = (user, question) => ({
+  forbidden: question.author !== user,
+  question_closed: ['withdrawn', 'hidden'].includes(statusOf(question)),
+});
+const whilePending = ({application}) => ({
+  already_decided: !application.pending,
+});
+
+/**
+ * Each action's `refusals` are the codes whose conditions hold; where several do, any may be given.
+ * With none it succeeds, and `apply` gets the id of whatever it made.
+ */
+export const RULES = {
+  ask: {
+    refusals: ({world, user}) => ({
+      suspended: user.suspended,
+      open_question_exists: openQuestionOf(world, user),
+    }),
+    apply({world, user}, id) {
+      world.questions.push({id, author: user, state: 'open', answers: []});
+    },
+  },
+
+  withdrawQuestion: {
+    refusals: ({user, question}) => ({
+      ...onQuestion(user, question),
+      ...asAsker(user, question),
+      has_answers: question.answers.length > 0,
+    }),
+    apply({question}) {
+      question.state = 'withdrawn';
+    },
+  },
+
+  answer: {
+    refusals: ({user, question}) => ({
+      ...onQuestion(user, question),
+      not_answerer: !user.rank,
+      own_question: question.author === user,
+      already_answered: question.answers.some(({author}) => author === user),
+      answers_closed: statusOf(question) !== 'open',
+    }),
+    apply({world, user, question}, id) {
+      user.points += ORDER_POINTS[question.answers.length];
+      question.answers.push({id, question, author: user, rank: user.rank});
+      if (question.answers.length === 3) {
+        question.state = 'full';
+      }
+      tell(world, question.author, 'new_answer', user);
+    },
+  },
+
+  edit: {
+    refusals: ({user, answer}) => ({
+      ...onAnswer(user, answer),
+      forbidden: answer.author !== user,
+      best_already_chosen: answer.question.best,
+    }),
+    apply({answer}) {
+      answer.edited = true;
+    },
+  },
+
+  good: {
+    refusals: ({user, answer}) => ({
+      ...onAnswer(user, answer),
+      ...asAsker(user, answer.question),
+      good_on_best: answer.question.best === answer,
+    }),
+    apply({answer, on}) {
+      answer.good = on;
+    },
+  },
+
+  chooseBest: {
+    refusals: ({user, answer}) => ({
+      ...onAnswer(user, answer),
+      ...asAsker(user, answer.question),
+      best_already_chosen: answer.question.best,
+    }),
+    apply({world, user, answer}) {
+      Object.assign(answer.question, {state: 'completed', best: answer});
+      answer.good = false;
+      user.points += 10;
+      answer.author.points += answer.author.left ? 0 : BONUS[answer.rank];
+      tell(world, answer.author, 'best_selected', user);
+    },
+  },
+
+  followUp: {
+    refusals: ({user, answer}) => ({
+      ...onAnswer(user, answer),
+      ...asAsker(user, answer.question),
+      followup_exists: answer.followUp,
+      answerer_withdrawn: answer.author.left,
+    }),
+    apply({world, user, answer}, id) {
+      answer.followUp = {id};
+      tell(world, answer.author, 'follow_up', user);
+    },
+  },
+
+  reply: {
+    refusals: ({user, answer}) => ({
+      suspended: user.suspended,
+      not_found: !seesAnswer(user, answer) || !answer.followUp,
+      forbidden: answer.author !== user,
+      already_replied: answer.replied,
+    }),
+    apply({world, user, answer}) {
+      answer.replied = true;
+      tell(world, answer.question.author, 'follow_up_reply', user);
+    },
+  },
+
+  block: {
+    refusals: ({user, other}) => ({
+      suspended: user.suspended,
+      invalid: other === user,
+    }),
+    apply: ({user, other}) => user.blocked.add(other),
+  },
+
+  unblock: {
+    refusals: ({user}) => ({suspended: user.suspended}),
+    apply: ({user, other}) => user.blocked.delete(other),
+  },
+
+  follow: {
+    refusals: ({user, other}) => ({
+      suspended: user.suspended,
+      invalid: other === user,
+      not_found: user.blocked.has(other),
+    }),
+    apply: ({user, other}) => user.followed.add(other),
+  },
+
+  unfollow: {
+    refusals: ({user}) => ({suspended: user.suspended}),
+    apply: ({user, other}) => user.followed.delete(other),
+  },
+
+  reportQuestion: {
+    refusals: ({user, question}) => ({
+      ...onQuestion(user, question),
+      invalid: question.author === user && !isStuck(question),
+      already_reported: question.author !== user && user.reported.has(question),
+    }),
+    apply: ({user, question}) => user.reported.add(question),
+  },
+
+  withdrawAccount: {
+    apply({world, user}) {
+      Object.assign(user, {left: true, application: undefined});
+      for (const {blocked, followed} of world.users) {
+        blocked.delete(user);
+        followed.delete(user);
+      }
+      for (const question of world.questions) {
+        if (question.author === user && question.answers.length === 0) {
+          question.state = 'withdrawn';
+        }
+      }
+    },
+  },
+
+  applyToAnswer: {
+    refusals: ({world, user}) => ({
+      suspended: user.suspended,
+      application_pending: user.application?.pending,
+      reapply_too_soon: world.now < user.wait.until,
+    }),
+    apply({user}, id) {
+      user.application = {id, author: user, pending: true, hasPhoto: true};
+    },
+  },
+
+  replacePhoto: {
+    refusals: ({user, application}) => ({
+      ...whilePending({application}),
+      suspended: user.suspended,
+      not_found: application.author !== user,
+    }),
+    apply({application}) {
+      application.hasPhoto = true;
+    },
+  },
+
+  requestPhoto: {
+    refusals: whilePending,
+    apply({world, application}) {
+      if (application.hasPhoto) {
+        tell(world, application.author, 'application_result');
+      }
+      application.hasPhoto = false;
+    },
+  },
+
+  approve: {
+    refusals: ({application}) => ({
+      ...whilePending({application}),
+      photo_needed: application.pending && !application.hasPhoto,
+    }),
+    apply({world, application, rank}) {
+      const {author} = Object.assign(application, {
+        pending: false,
+        hasPhoto: false,
+      });
+      author.rank = [...'SAB'].find(best => [rank, author.rank].includes(best));
+      author.screened = true;
+      tell(world, author, 'application_result');
+    },
+  },
+
+  reject: {
+    refusals: whilePending,
+    apply({world, application}) {
+      const {author} = Object.assign(application, {
+        pending: false,
+        hasPhoto: false,
+      });
+      author.wait.until = world.now + 30 * DAY;
+      tell(world, author, 'application_result');
+    },
+  },
+
+  setRank: {
+    refusals: ({other}) => ({not_screened: !other.screened}),
+    apply({world, other, rankOrNone}) {
+      if (other.rank !== rankOrNone) {
+        tell(world, other, 'application_result');
+      }
+      other.rank = rankOrNone;
+    },
+  },
+
+  hideQuestion: {apply: ({question}) => (question.hidden = true)},
+  restoreQuestion: {
+    refusals: ({world, question}) => ({
+      open_question_exists:
+        question.hidden &&
+        UNSETTLED.includes(question.state) &&
+        openQuestionOf(world, question.author),
+    }),
+    apply: ({question}) => (question.hidden = false),
+  },
+  hideAnswer: {apply: ({answer}) => (answer.hidden = true)},
+  restoreAnswer: {apply: ({answer}) => (answer.hidden = false)},
+  suspend: {apply: ({other}) => (other.suspended = true)},
+  reinstate: {apply: ({other}) => (other.suspended = false)},
+  waitFifteenDays: {apply: ({world}) => (world.now += 15 * DAY)},
+};
+
+export const refusalsOf = (action, step) =>
+  RULES[action].refusals?.(step) ?? {};
+
+/** The outcomes that the rules allow an action: 'ok', or each refusal that applies. */
+export const allowedOutcomes = (action, step) => {
+  const refusals = refusalsOf(action, step);
+  const codes = Object.keys(refusals).filter(code => refusals[code]);
+  return codes.length > 0 ? codes : ['ok'];
+};
