@@ -1,0 +1,7 @@
+import './hardware';
+import './phone.css';
+import '../../index';
+import {AppRegistry} from 'react-native';
+import {name} from '../../app.json';
+
+AppRegistry.runApplication(name, {rootTag: document.getElementById('app')});

@@ -1,0 +1,5 @@
+export default {
+  serverUrl: `${location.origin}/api`,
+  googleWebClientId: '',
+  googleIosClientId: '',
+};
