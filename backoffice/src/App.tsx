@@ -1,0 +1,17 @@
+import {useSignIn} from './api/signIn';
+import Shell from './shell/Shell';
+import AdministratorsOnly from './signIn/AdministratorsOnly';
+import SignInPage from './signIn/SignInPage';
+
+const App = () => {
+  const {token, expired} = useSignIn();
+  return token ? (
+    <AdministratorsOnly>
+      <Shell />
+    </AdministratorsOnly>
+  ) : (
+    <SignInPage expired={expired} />
+  );
+};
+
+export default App;

@@ -1,0 +1,71 @@
+import {Link} from 'wouter';
+import {useReply} from '../api/queries';
+import Loaded from '../components/Loaded';
+import Medal from '../components/Medal';
+import Moment from '../components/Moment';
+import Page from '../components/Page';
+import Achievements from './Achievements';
+import Decision from './Decision';
+import EarlierApplications from './EarlierApplications';
+import Expertise from './Expertise';
+import IdentityPhoto from './IdentityPhoto';
+import StatusTag from './StatusTag';
+import {useOpenNext} from './useOpenNext';
+import {waitingTime} from './wording';
+import './review.css';
+
+const ReviewPage = ({id}: {id: string}) => {
+  const query = useReply('GET /admin/applications/:id', {id});
+  const openNext = useOpenNext(id);
+
+  const nextButton = (
+    <button className="button" aria-keyshortcuts="N" onClick={openNext}>
+      Next application
+    </button>
+  );
+
+  return (
+    <Loaded
+      query={query}
+      gone={
+        <Page
+          title="No such application"
+          summary="An application is deleted when its runner withdraws their account."
+          actions={nextButton}
+        />
+      }>
+      {review => (
+        <Page
+          title={review.applicant.nickname}
+          badges={
+            <>
+              <Medal rank={review.applicant.rank} />
+              <StatusTag application={review} />
+            </>
+          }
+          summary={
+            <>
+              Applied <Moment at={review.createdAt} />
+              {review.status === 'pending' &&
+                ` · waiting ${waitingTime(review)}`}
+              {' · '}
+              <Link href={`/members/${review.applicant.id}`}>Member page</Link>
+            </>
+          }
+          actions={nextButton}>
+          <div className="review">
+            <div className="stack">
+              <Achievements review={review} />
+              <Expertise areas={review.expertise} />
+              <EarlierApplications applications={review.earlier} />
+            </div>
+            <IdentityPhoto application={review} />
+          </div>
+          <Decision review={review} onDecided={openNext} />
+        </Page>
+      )}
+    </Loaded>
+  );
+};
+
+export default ReviewPage;

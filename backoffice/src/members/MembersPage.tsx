@@ -1,0 +1,100 @@
+import type {Member} from '@running-q/contract/admin';
+import {fieldErrorsOf} from '../api/client';
+import {usePagedList} from '../api/usePagedList';
+import {useAddressChoice, useAddressText} from '../components/addressState';
+import Page from '../components/Page';
+import PagedList from '../components/PagedList';
+import PersonLink from '../components/PersonLink';
+import Segments from '../components/Segments';
+import Table, {type Column} from '../components/Table';
+import {useProblem} from '../forms/useProblem';
+import {FIGURES} from './figures';
+import StandingTags from './StandingTags';
+import {useSettled} from './useSettled';
+
+const GROUPS = [
+  {
+    value: '',
+    label: 'Everyone',
+    empty: {
+      title: 'No members yet',
+      advice:
+        'Runners appear here once they have chosen a nickname in the app.',
+    },
+  },
+  {
+    value: 'screened',
+    label: 'Answerers',
+    empty: {
+      title: 'No answerers yet',
+      advice: 'Approve an application to add the first.',
+    },
+  },
+  {
+    value: 'suspended',
+    label: 'Suspended',
+    empty: {
+      title: 'Nobody is suspended',
+      advice: 'Suspend a member from their page or from a report.',
+    },
+  },
+] as const;
+
+const NO_MATCH = {
+  title: 'Nobody matches',
+  advice: 'Try fewer words, or only the start of a nickname.',
+};
+
+const COLUMNS: Column<Member>[] = [
+  {heading: 'Member', cell: member => <PersonLink person={member} coversRow />},
+  {
+    heading: 'Introduction',
+    kind: 'wide',
+    cell: ({selfIntro}) =>
+      selfIntro && <p className="one-line muted">{selfIntro}</p>,
+  },
+  {heading: 'Standing', cell: member => <StandingTags member={member} />},
+  ...FIGURES.map(({name, heading}): Column<Member> => ({
+    heading,
+    kind: 'figure',
+    cell: member => member[name].toLocaleString(),
+  })),
+];
+
+const MembersPage = () => {
+  const filter = useAddressChoice('group', GROUPS);
+  const [typed, setTyped] = useAddressText('q');
+  const q = useSettled(typed);
+  const list = usePagedList('GET /admin/users', {
+    query: {q, group: filter.chosen.value},
+  });
+  const {marks, problem} = useProblem(fieldErrorsOf(list.error).q);
+
+  return (
+    <Page title="Members" summary="Answerers and askers, newest first.">
+      <div className="row spread">
+        <Segments label="Group" {...filter} />
+        <div className="field search" role="search">
+          <input
+            type="search"
+            className="text-box"
+            aria-label="Search members"
+            aria-keyshortcuts="/"
+            placeholder="Search nicknames and introductions"
+            value={typed}
+            onChange={event => setTyped(event.target.value)}
+            {...marks}
+          />
+          {problem}
+        </div>
+      </div>
+      {!problem && (
+        <PagedList list={list} empty={q ? NO_MATCH : filter.chosen.empty}>
+          {rows => <Table label="Members" columns={COLUMNS} rows={rows} />}
+        </PagedList>
+      )}
+    </Page>
+  );
+};
+
+export default MembersPage;
