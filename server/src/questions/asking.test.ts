@@ -48,6 +48,15 @@ test.each([
   },
 );
 
+test.each([
+  ['stacked', `Tempo${'\u0301'.repeat(40)} runs`],
+  ['invisible', `Tempo${'\u200b'.repeat(200)} runs`],
+])('%s marks cannot make a short title huge', async (_, title) => {
+  expect((await refusalOf(mika.ask({title}))).fields).toEqual({
+    title: 'Title has too many invisible or stacked marks.',
+  });
+});
+
 test('one refusal names every field at fault', async () => {
   const {fields} = await refusalOf(
     mika.ask(

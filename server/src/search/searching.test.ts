@@ -82,6 +82,11 @@ test.each(Object.keys(QUESTIONS))(
   },
 );
 
+test('a search has at most 40 words', async () => {
+  expect(await found('a '.repeat(40))).toEqual(['coffee', 'fast']);
+  expect(await faultyFieldsOf(reader.search('a '.repeat(41)))).toEqual(['q']);
+});
+
 test('a category narrows the results, and an empty one does not', async () => {
   expect(await found('pace', {category: 'races'})).toEqual(['fast']);
   expect(await found('pace', {category: '', type: ''})).toHaveLength(2);
