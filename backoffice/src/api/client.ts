@@ -33,7 +33,9 @@ const exchange = async (route: Route, {body, ...target}: AnyCall) => {
     cache: 'no-store',
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });
-  const isJson = response.headers.get('Content-Type')?.includes('json');
+  const isJson =
+    response.status !== 204 &&
+    response.headers.get('Content-Type')?.includes('json');
   const content: unknown = await (isJson ? response.json() : response.blob());
   return {ok: response.ok, content};
 };
