@@ -14,19 +14,14 @@ import type {PushGateway} from './push/PushGateway';
 import {socketGateway} from './push/socketGateway';
 
 const App = ({gateway = socketGateway}: {gateway?: PushGateway}) => (
-  <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-    <QueryClientProvider client={queryClient}>
-      <NoticeProvider>
-        <SessionProvider>
-          <PushProvider gateway={gateway}>
-            <StatusBar barStyle="dark-content" />
-            <AppNavigator />
-            <Toast />
-          </PushProvider>
-        </SessionProvider>
-      </NoticeProvider>
-    </QueryClientProvider>
-  </SafeAreaProvider>
+  <QueryClientProvider client={queryClient}>
+<NoticeProvider><SessionProvider><PushProvider gateway={gateway}>
+{/* Innermost, because it renders nothing when iOS starts the app in the background, and push must still run. */}
+<SafeAreaProvider initialMetrics={initialWindowMetrics}>
+<StatusBar barStyle="dark-content" />
+<AppNavigator />
+<Toast />
+</SafeAreaProvider></PushProvider></SessionProvider></NoticeProvider></QueryClientProvider>
 );
 
 export default App;

@@ -1,1 +1,21 @@
-export {};
+import '@shopify/flash-list/jestSetup';
+import {configure} from '@testing-library/react-native';
+import {WebSocket} from 'ws';
+import {PhoneFormData} from '../../preview/standIns/formData';
+import standIns from '../../preview/standIns/index.json';
+
+// Only native modules have doubles, and they are the ones that the browser preview uses.
+for (const [name, file] of Object.entries(standIns)) {
+  const standIn = require(`../../preview/standIns/${file}`);
+  jest.doMock(name, () => standIn);
+}
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+Object.assign(globalThis, {WebSocket, FormData: PhoneFormData});
+
+configure({asyncUtilTimeout: 15_000});
+
+// Replies and socket frames come when they come, as on a phone, and not inside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

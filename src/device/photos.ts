@@ -1,4 +1,5 @@
 import {LIMITS} from '@running-q/contract';
+import {Platform} from 'react-native';
 import ImagePicker, {type Options} from 'react-native-image-crop-picker';
 import {isCameraAllowed} from './permissions';
 
@@ -65,16 +66,18 @@ export const pickPhoto = async (source: PhotoSource): Promise<Photo | null> => {
 
 /** Deletes the picker's temporary copies. The photo in the runner's own library is untouched. */
 export const deletePhoto = async (photo: Photo) => {
-  const {uri, originalName} = photo;
-  const folder = uri.slice(0, uri.lastIndexOf('/') + 1);
-  const copies = originalName ? [uri, folder + originalName] : [uri];
+  const path = photo.uri.replace('file://', '');
+  const folder = path.slice(0, path.lastIndexOf('/') + 1);
+  const copies = photo.originalName ? [path, folder + photo.originalName] : [path];
   // Not every platform makes every copy, and a missing one rejects.
   await Promise.allSettled(copies.map(copy => ImagePicker.cleanSingle(copy)));
   photosInUse.delete(photo);
   if (photosInUse.size === 0) {
-    await deleteLeftoverPhotos();
+    await emptyPickersFolder();
   }
 };
 
-/** Empties the picker's folder, which a killed app may have left full. */
-export const deleteLeftoverPhotos = () => ImagePicker.clean().catch(() => {});
+const emptyPickersFolder = () => ImagePicker.clean().catch(() => {});
+
+/** Deletes what a killed app left behind. On Android, MainApplication does it, since the picker would ask for a permission. */
+export const deleteLeftoverPhotos = () => Platform.OS === 'ios' && emptyPickersFolder();

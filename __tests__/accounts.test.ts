@@ -1,0 +1,175 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {screen, waitFor} from '@testing-library/react-native';
+import {exportJWK, generateKeyPair, SignJWT} from 'jose';
+import {device, setNetwork} from '../preview/standIns/device';
+import {googleVerifier} from '../server/src/accounts/google';
+import {community, link, openApp, setUpPhone} from './support/phone';
+import {control, enterCode, field, hasButton, openAppAs, openMyPage, openTab, see, tap, type} from './support/user';
+
+const CLIENT_ID = 'test-client.apps.example.com';
+
+const accountKeys = () => [...device.disk.keys()].filter(key => /account|keychain/.test(key));
+
+const signOut = async () => {
+  await openMyPage('Sign out');
+  await tap('Sign out now');
+  await field('Email address');
+};
+
+describe('by email', () => {
+  setUpPhone({appSettings: {googleWebClientId: CLIENT_ID, googleIosClientId: CLIENT_ID}});
+
+  test('a bad address and a wrong code are marked, and a pasted code may have spaces', async () => {
+    openApp();
+    await type('Email address', 'mika@');
+    await tap('Email me a code');
+    await see(/^Enter an email address/);
+
+    await type('Email address', ' Mika@Example.com ');
+    await tap('Email me a code');
+    await field('Code');
+    const code = community.codeFor('mika@example.com');
+    await type('Code', code === '000000' ? '111111' : '000000');
+    await tap('Sign in');
+    await see(/^That code is wrong/);
+
+    await type('Code', ` ${code.slice(0, 3)} ${code.slice(3)} `);
+    await tap('Sign in');
+    expect(await field('Nickname')).toBeOnTheScreen();
+  });
+
+  test('onboarding needs a nickname and the terms, which can be read first', async () => {
+    openApp();
+    await enterCode('new@example.com');
+    await type('Nickname', 'withdrawn USER');
+    await tap('Get started');
+    await see('That nickname is reserved.');
+    await see('Accept the terms to continue.');
+
+    await tap('Read the terms');
+    await see('Not medical advice');
+    await tap('Back');
+
+    expect(await field('Nickname')).toHaveDisplayValue('withdrawn USER');
+  });
+
+  test('a password is set with a fresh code, and then signs in', async () => {
+    const runner = await community.member();
+    await openAppAs(runner);
+    await openMyPage('Password, Not set');
+    await tap('Email me a code');
+    await field('Code');
+    await type('Code', community.codeFor(runner.email));
+    await type('New password', 'negative split');
+    await tap('Set password');
+    await control('Password, Set');
+    await signOut();
+
+    await tap('Use a password instead');
+    await type('Email address', runner.email);
+    await type('Password', 'positive split');
+    await tap('Sign in');
+    await see(/don't match/);
+    await type('Password', 'negative split');
+    await tap('Sign in');
+
+    expect(await see('No questions yet')).toBeOnTheScreen();
+  });
+
+  test('the Google button is hidden while the server has Google sign-in off', async () => {
+    const {queryClient} = openApp();
+    await waitFor(() => expect(queryClient.getQueryData(['GET /auth/options', {}])).toEqual({google: false}));
+    expect(hasButton('Continue with Google')).toBe(false);
+  });
+
+  test("signing out ends the sign-in, and the next account sees nothing of the first's", async () => {
+    const [first, second] = [await community.member('First'), await community.member('Second')];
+    const withdrawn = await first.ask({title: 'For my eyes only'});
+    await first.call('POST /questions/:id/withdraw', withdrawn);
+    const {currentSession} = await openAppAs(first);
+    const {token} = currentSession();
+    await openTab('Ask');
+    await type('Title', 'A private draft');
+    await openMyPage('My Questions');
+    await see('For my eyes only');
+    await tap('Back');
+
+    await signOut();
+
+    await waitFor(() => expect(accountKeys()).toEqual([]));
+    await waitFor(async () => expect((await first.send('GET /me', {headers: {Authorization: `Bearer ${token}`}})).status).toBe(401));
+    await enterCode(second.email);
+    await openTab('Ask');
+    expect(await field('Title')).toHaveDisplayValue('');
+    await waitFor(() => expect([...device.disk.values()].join()).toContain('Second'));
+    expect([...device.disk.values()].join()).not.toMatch(/First|my eyes|private draft/);
+  });
+
+  test('signing out works offline', async () => {
+    await openAppAs(await community.member());
+    await setNetwork('none');
+
+    await signOut();
+
+    await waitFor(() => expect(accountKeys()).toEqual([]));
+  });
+
+  test('a keychain that cannot be read is not a sign-out', async () => {
+    await openAppAs(await community.member());
+    const locked = jest.spyOn(device.disk, 'get').mockImplementation(() => {
+      throw new Error('The keystore is locked');
+    });
+
+    openApp();
+    await see(/couldn't be read/);
+    locked.mockRestore();
+    await tap('Retry');
+
+    expect(await see('No questions yet')).toBeOnTheScreen();
+  });
+
+  test('the token is in the keychain and nowhere else', async () => {
+    const {currentSession} = await openAppAs(await community.member('Mika'));
+    await waitFor(() => expect([...device.disk.values()].join()).toContain('Mika'));
+
+    const holders = [...device.disk].filter(([, text]) => text.includes(currentSession().token));
+
+    expect(holders.map(([key]) => key)).toEqual(['keychain:community.runningq.session']);
+  });
+});
+
+describe('with Google', () => {
+  let keys;
+  let keyServer;
+
+  beforeAll(async () => {
+    keys = await generateKeyPair('RS256');
+    const published = JSON.stringify({keys: [await exportJWK(keys.publicKey)]});
+    keyServer = createServer((_request, response) => response.end(published)).listen(0, '127.0.0.1');
+    await once(keyServer, 'listening');
+  });
+  afterAll(() => { keyServer.close(); });
+
+  setUpPhone({
+    appSettings: {googleWebClientId: CLIENT_ID, googleIosClientId: CLIENT_ID},
+    server: () => ({verifyGoogle: googleVerifier([CLIENT_ID], `http://127.0.0.1:${keyServer.address().port}`)}),
+  });
+
+  test('backing out does nothing, and going through reaches the account of that Gmail address', async () => {
+    await community.member('Mika', 'sample.runner@gmail.com');
+    openApp();
+    await tap('Continue with Google');
+    await screen.findByRole('button', {name: 'Continue with Google', disabled: false});
+    expect(link.requests).not.toContain('POST /auth/google');
+
+    device.googleIdToken = await new SignJWT({sub: '42', email: 'sample.runner@gmail.com', aud: CLIENT_ID, iss: 'accounts.google.com'})
+      .setProtectedHeader({alg: 'RS256'})
+      .setExpirationTime('5m')
+      .sign(keys.privateKey);
+    await tap('Continue with Google');
+
+    await openTab('My Page');
+    await see('Mika');
+  });
+});

@@ -1,0 +1,94 @@
+import {render} from '@testing-library/react-native';
+import {AppState} from 'react-native';
+import {dependencies} from '../../package.json';
+import {scheduler} from '../../preview/standIns/backgroundFetch';
+import {device, factorySettings, Signal} from '../../preview/standIns/device';
+import {startCommunity} from '../../server/testing/community';
+import {samplePhoto} from '../../server/testing/runner';
+import {startLink} from './link';
+
+// Libraries load once a file. The app's own modules load afresh at each start, as after a kill.
+for (const name of [...Object.keys(dependencies), 'react/jsx-runtime', '@hookform/resolvers/zod']) {
+  if (/react|zod|contract|flash-list/.test(name)) {
+    const library = require(name);
+    jest.doMock(name, () => library);
+  }
+}
+
+const appStateChanged = new Signal();
+AppState.addEventListener = (_type, listener) => ({remove: appStateChanged.listen(listener)});
+
+export const moveApp = state => {
+  AppState.currentState = state;
+  return appStateChanged.send(state);
+};
+
+/** The real server, and the network that leads to it. Each test gets new ones. */
+export let community;
+export let link;
+
+let settings;
+let closeScreens = () => {};
+let stopProcess = () => {};
+
+/** As when Android destroys the activity and leaves the process running. */
+export const swipeAppAway = () => closeScreens();
+
+export const killApp = () => {
+  closeScreens();
+  stopProcess();
+};
+
+/** Starts the app's JavaScript with no screen, as the system does for background work. */
+export const startProcess = () => {
+  killApp();
+  jest.doMock('../../app.settings.json', () => ({serverUrl: link.url, ...settings}));
+  let app;
+  jest.isolateModules(() => {
+    app = {
+      App: require('../../src/App').default,
+      ...require('../../src/api/queryClient'),
+      ...require('../../src/api/session'),
+      ...require('../../src/device/storage'),
+      ...require('../../src/push/delivery'),
+      ...require('../../src/push/socketGateway'),
+      ...require('../../src/push/stream'),
+    };
+    require('../../src/tasks/backgroundWork').registerBackgroundWork();
+  });
+  stopProcess = () => {
+    // A dead process stores nothing more.
+    app.storage.setItem = app.storage.removeWhere = () => new Promise(() => {});
+    app.queryClient.clear();
+    app.queryClient.setDefaultOptions({queries: {gcTime: 0, retry: false}});
+  };
+  return app;
+};
+
+export const openApp = (props = {}) => {
+  AppState.currentState = 'active';
+  const app = startProcess();
+  closeScreens = render(<app.App {...props} />).unmount;
+  return app;
+};
+
+/** Gives each test of the file a new phone and a new server. */
+export const setUpPhone = ({server = () => ({}), appSettings = {}} = {}) => {
+  beforeEach(async () => {
+    settings = appSettings;
+    community = await startCommunity(server());
+    link = await startLink(community.url);
+    const photo = new Blob([await samplePhoto()]);
+    Object.assign(device, factorySettings(), {notificationsAllowed: true, choosePhoto: async () => photo});
+    Object.assign(scheduler, {onFetch: undefined, finished: []});
+  });
+
+  afterEach(async () => {
+    killApp();
+    jest.restoreAllMocks();
+    await link.stop();
+    await community.stop();
+  });
+};
+
+export const trayTitles = () => [...device.tray.values()].map(({title}) => title);
