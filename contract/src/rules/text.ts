@@ -29,9 +29,16 @@ export const countVisible = (characters: string[]): number =>
 export const countCharacters = (text: string): number =>
   countVisible(toCharacters(text));
 
+/** Longer than any figure, address or password that could be accepted. */
+const NORMALIZED_UNITS = 1024;
+
+/** NFKC. It takes quadratic time over stacked marks, so a long text is left as it is, for its field to refuse. */
+export const normalForm = (typed: string): string =>
+  typed.length > NORMALIZED_UNITS ? typed : typed.normalize('NFKC');
+
 /** A figure or an address without what keyboards and pasting add: case, full width, invisible marks and outer spaces. */
 export const plainForm = (typed: string): string =>
-  typed.normalize('NFKC').replace(IGNORABLE, '').trim().toLowerCase();
+  normalForm(typed).replace(IGNORABLE, '').trim().toLowerCase();
 
 /** Whether a reader would take two names for the same, whatever their case, width or spacing. */
 export const looksTheSame = (left: string, right: string): boolean => {

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {LENGTHS, LIMITS} from '../limits';
-import {looksTheSame, plainForm} from '../rules/text';
+import {looksTheSame, normalForm, plainForm} from '../rules/text';
 import {WITHDRAWN_NICKNAME} from '../vocabulary';
 import {count, id, line, rank, text} from './fields';
 
@@ -23,7 +23,7 @@ const code = z
 // Keyboards differ in how they encode an accented letter.
 const password = z
   .string('Enter a password.')
-  .normalize('NFKC')
+  .overwrite(normalForm)
   .max(
     LENGTHS.password.max,
     `A password can have at most ${LENGTHS.password.max} characters.`,
