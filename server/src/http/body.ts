@@ -1,4 +1,5 @@
 import type {IncomingMessage} from 'node:http';
+import {pipeline} from 'node:stream/promises';
 import {ApiError, LIMITS} from '@running-q/contract';
 import busboy from 'busboy';
 import {BodyMemory} from './bodyMemory';
@@ -22,63 +23,59 @@ const imageTooLarge = () =>
     'too_large',
     `An image can have at most ${LIMITS.imageBytes / 1024 / 1024} MB.`,
   );
-const incomplete = () =>
-  ApiError.invalid({
-    request: "The request didn't arrive whole. Please send it again.",
-  });
 
-const readBytes = async (
+async function* chunksOf(
   request: IncomingMessage,
   memory: BodyMemory,
   limit: number,
   tooLarge: () => ApiError,
-) => {
+): AsyncGenerator<Buffer> {
   if (Number(request.headers['content-length']) > limit) {
     throw tooLarge();
   }
-  const chunks: Buffer[] = [];
-  try {
-    // The connection has to outlive a refusal, in order to carry it.
-    for await (const chunk of request.iterator({destroyOnReturn: false})) {
-      if (memory.take(chunk.length) > limit) {
-        throw tooLarge();
-      }
-      chunks.push(chunk);
+  // The connection has to outlive a refusal, in order to carry it.
+  for await (const chunk of request.iterator({destroyOnReturn: false})) {
+    if (memory.take(chunk.length) > limit) {
+      throw tooLarge();
     }
-  } catch (error) {
-    throw error instanceof ApiError ? error : incomplete();
+    yield chunk;
   }
-  return Buffer.concat(chunks);
-};
+}
 
-const splitParts = (request: IncomingMessage, bytes: Buffer) =>
-  new Promise<Map<string, Buffer[]>>((resolve, reject) => {
-    const parts = new Map<string, Buffer[]>();
-    busboy({
-      headers: request.headers,
-      limits: {parts: 4, fieldSize: LIMITS.jsonBytes + 1},
-    })
-      .on('field', (name, value) => parts.set(name, [Buffer.from(value ?? '')]))
-      .on('file', (name, file) => {
-        const chunks: Buffer[] = [];
-        parts.set(name, chunks);
-        file.on('data', chunk => chunks.push(chunk)).on('error', reject);
-      })
-      .on('error', reject)
-      .on('close', () => resolve(parts))
-      .end(bytes);
-  }).catch(() => {
-    throw incomplete();
-  });
+const readJson = async (
+  request: IncomingMessage,
+  memory: BodyMemory,
+): Promise<RawBody> => {
+  const chunks: Buffer[] = [];
+  for await (const chunk of chunksOf(
+    request,
+    memory,
+    LIMITS.jsonBytes,
+    jsonTooLarge,
+  )) {
+    chunks.push(chunk);
+  }
+  return {json: Buffer.concat(chunks), image: null};
+};
 
 const readUpload = async (
   request: IncomingMessage,
   memory: BodyMemory,
 ): Promise<RawBody> => {
-  const parts = await splitParts(
-    request,
-    await readBytes(request, memory, UPLOAD_BYTES, imageTooLarge),
-  );
+  const parts = new Map<string, Buffer[]>();
+  const form = busboy({
+    headers: request.headers,
+    limits: {parts: 4, fieldSize: LIMITS.jsonBytes + 1},
+  })
+    .on('field', (name, value) => parts.set(name, [Buffer.from(value ?? '')]))
+    .on('file', (name, file) => {
+      const chunks: Buffer[] = [];
+      parts.set(name, chunks);
+      // A file's error is the form's too.
+      file.on('data', chunk => chunks.push(chunk)).on('error', () => {});
+    });
+  await pipeline(chunksOf(request, memory, UPLOAD_BYTES, imageTooLarge), form);
+
   const json = Buffer.concat(parts.get('data') ?? []);
   const imageChunks = parts.get('image');
   const image = imageChunks ? Buffer.concat(imageChunks) : null;
@@ -91,13 +88,13 @@ const readUpload = async (
   return {json, image};
 };
 
-const readJson = async (
-  request: IncomingMessage,
-  memory: BodyMemory,
-): Promise<RawBody> => ({
-  json: await readBytes(request, memory, LIMITS.jsonBytes, jsonTooLarge),
-  image: null,
-});
+const refuseBroken = (error: unknown): never => {
+  throw error instanceof ApiError
+    ? error
+    : ApiError.invalid({
+        request: "The request didn't arrive whole. Please send it again.",
+      });
+};
 
 export const isMultipart = (request: IncomingMessage) =>
   /^multipart\//i.test(request.headers['content-type'] ?? '');
@@ -108,11 +105,10 @@ export const withBody = async <Result>(
   isUpload: boolean,
   digest: (raw: RawBody) => Promise<Result>,
 ): Promise<Result> => {
+  const read = isUpload ? readUpload : readJson;
   const memory = new BodyMemory();
   try {
-    return await digest(
-      await (isUpload ? readUpload : readJson)(request, memory),
-    );
+    return await digest(await read(request, memory).catch(refuseBroken));
   } finally {
     memory.release();
   }

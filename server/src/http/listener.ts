@@ -34,7 +34,10 @@ export const listen = async (host: string, port: number) => {
     url: `http://${hostname}:${bound.port}`,
 
     serve(fetch: Parameters<typeof getRequestListener>[0]) {
-      const handle = getRequestListener(fetch, {hostname});
+      const handle = getRequestListener(fetch, {
+        hostname,
+        autoCleanupIncoming: false,
+      });
       http.on('request', async (request, response) => {
         if (!http.listening) {
           response.setHeader('Connection', 'close');
@@ -43,6 +46,8 @@ export const listen = async (host: string, port: number) => {
         replying++;
         await handle(request, response.on('close', onReplied));
         handling--;
+        // The rest of a refused upload is thrown away, not cut off: a phone reads no reply until it has sent it all.
+        request.resume();
       });
     },
 
