@@ -1,0 +1,39 @@
+import {mkdtempSync, readdirSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import Database from 'better-sqlite3';
+import {databaseIn} from '../src/paths';
+
+/** Returns a maker of empty directories, which all go when the test file ends. */
+export const scratchDirs = () => {
+  const made = [];
+  afterAll(() => made.forEach(dir => rmSync(dir, {recursive: true})));
+  return () => {
+    made.push(mkdtempSync(join(tmpdir(), 'running-q-')));
+    return made.at(-1);
+  };
+};
+
+/** Opens the store as another program would, with none of the server's settings. */
+export const inStore = (dataDir, work) => {
+  const database = new Database(databaseIn(dataDir));
+  try {
+    return work(database);
+  } finally {
+    database.close();
+  }
+};
+
+export const imagesOnDisk = dataDir =>
+  readdirSync(dataDir, {recursive: true})
+    .filter(name => name.endsWith('.jpg'))
+    .sort();
+
+const IMAGE_PATHS = `
+  SELECT 'questions/' || image_key || '.jpg' FROM questions WHERE image_key NOTNULL
+  UNION SELECT 'thumbnails/' || image_key || '.jpg' FROM questions WHERE image_key NOTNULL
+  UNION SELECT 'identity/' || id_image_key || '.jpg' FROM applications WHERE id_image_key NOTNULL
+  ORDER BY 1`;
+
+export const imagesInStore = dataDir =>
+  inStore(dataDir, database => database.prepare(IMAGE_PATHS).pluck().all());

@@ -1,0 +1,100 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {mkdirSync, symlinkSync} from 'node:fs';
+import {join} from 'node:path';
+import {bundleServer} from '../build';
+import {MIGRATIONS_DIR} from '../src/paths';
+import {scratchDirs} from './dataDirs';
+import {startMailServer} from './mailServer';
+import {Runner} from './runner';
+
+/** Gives the test file the bundled `running-q` command, laid out as in its package, and a mail server for it. */
+export const installation = () => {
+  const running = new Set();
+  let command;
+
+  afterEach(() =>
+    Promise.all([...running].map(child => child.stop('SIGKILL'))),
+  );
+  const newDir = scratchDirs();
+
+  beforeAll(async () => {
+    const home = newDir();
+    command = join(home, 'dist/running-q.js');
+    bundleServer(command);
+    mkdirSync(join(home, 'dist/backoffice'));
+    symlinkSync(MIGRATIONS_DIR, join(home, 'migrations'));
+    symlinkSync(
+      join(__dirname, '../../node_modules'),
+      join(home, 'node_modules'),
+    );
+    installed.mail = await startMailServer();
+  });
+  afterAll(() => installed.mail.stop());
+
+  const start = (args, settings) => {
+    const child = spawn(process.execPath, [command, ...args], {
+      env: {
+        PORT: '0',
+        SMTP_URL: installed.mail.url,
+        MAIL_FROM: 'codes@example.org',
+        RATE_LIMIT_FACTOR: '1000000',
+        DATA_DIR: settings.DATA_DIR ?? newDir(),
+        ...settings,
+      },
+    });
+    const output = {stdout: '', stderr: ''};
+    child.stdout.on('data', text => (output.stdout += text));
+    child.stderr.on('data', text => (output.stderr += text));
+
+    const started = {
+      child,
+      output,
+      ended: once(child, 'close').then(([status]) => {
+        running.delete(started);
+        return {status, ...output};
+      }),
+      stop(signal = 'SIGTERM') {
+        child.kill(signal);
+        return started.ended;
+      },
+    };
+    running.add(started);
+    return started;
+  };
+
+  const installed = {
+    newDir,
+
+    /** Resolves with the exit status and the output. */
+    run: (args, settings = {}) => start(args, settings).ended,
+
+    admin: (DATA_DIR, ...args) => installed.run(['admin', ...args], {DATA_DIR}),
+
+    /** Resolves once the server is ready. */
+    async serve(DATA_DIR, settings = {}) {
+      const server = start(['serve'], {DATA_DIR, ...settings});
+      await Promise.race([once(server.child.stdout, 'data'), server.ended]);
+      expect(server.output.stderr).toBe('');
+      const {url} = JSON.parse(server.output.stdout.split('\n')[0]);
+      return {...server, url};
+    },
+
+    /** Takes a visitor through sign-in by mail and onboarding. */
+    async signUp(visitor, email) {
+      await visitor.call('POST /auth/email/start', {body: {email}});
+      const {token, user} = await visitor.call('POST /auth/email/verify', {
+        body: {email, code: installed.mail.codeFor(email)},
+      });
+      Object.assign(visitor, {token, email, id: user.id});
+      await visitor.call('POST /me/onboarding', {
+        body: {nickname: email.split('@')[0], acceptTerms: true},
+      });
+      return visitor;
+    },
+
+    member: ({url}, email = 'mika@example.com') =>
+      installed.signUp(new Runner(url), email),
+  };
+  return installed;
+};
