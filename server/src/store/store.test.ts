@@ -1,0 +1,62 @@
+import Database from 'better-sqlite3';
+import {sql} from './sql';
+import {Store} from './store';
+
+const insertLap = sql`INSERT INTO laps VALUES (@userId, zeroblob(@bytes))`;
+const selectLaps = sql`SELECT runner FROM laps`;
+
+let store, heard;
+beforeEach(() => {
+  store = new Store(
+    new Database(':memory:').exec(
+      'CREATE TABLE laps (runner INTEGER, trace BLOB)',
+    ),
+    Date.now,
+  );
+  heard = [];
+  store.onEffect(({userId}) =>
+    heard.push({userId, isCommitted: !store.database.inTransaction}),
+  );
+});
+afterEach(() => store.database.close());
+
+const runLap = (userId, {bytes = 0, refusal} = {}) =>
+  store
+    .write(tx => {
+      tx.afterCommit({type: 'notified', userId});
+      tx.run(insertLap, {userId, bytes});
+      if (refusal) {
+        throw refusal;
+      }
+      return 'saved';
+    })
+    .catch(error => error.code);
+
+test('of writes that share a commit, a refused one undoes only itself', async () => {
+  const outcomes = await Promise.all([
+    runLap(1),
+    runLap(2, {refusal: {code: 'forbidden'}}),
+    runLap(3),
+  ]);
+
+  expect(outcomes).toEqual(['saved', 'forbidden', 'saved']);
+  expect(store.tuples(selectLaps)).toEqual([[1], [3]]);
+  expect(heard).toEqual([
+    {userId: 1, isCommitted: true},
+    {userId: 3, isCommitted: true},
+  ]);
+});
+
+test('when a full disk undoes a shared commit, no write in it is acknowledged', async () => {
+  store.database.pragma('max_page_count = 3');
+  const outcomes = await Promise.all([
+    runLap(1),
+    runLap(2, {bytes: 100_000}),
+    runLap(3),
+  ]);
+
+  expect(outcomes).toEqual(['SQLITE_FULL', 'SQLITE_FULL', 'SQLITE_FULL']);
+  expect(store.tuples(selectLaps)).toEqual([]);
+  expect(heard).toEqual([]);
+  expect(await runLap(4)).toBe('saved');
+});
