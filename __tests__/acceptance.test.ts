@@ -1,10 +1,30 @@
 import {readdirSync} from 'node:fs';
 import {join} from 'node:path';
-import {fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import {device, signals} from '../preview/standIns/device';
 import {SAMPLE_ANSWER, SAMPLE_QUESTION} from '../server/testing/runner';
 import {community, openApp, setUpPhone, trayTitles} from './support/phone';
-import {control, enterCode, field, fillQuestion, hasButton, openAppAs, openMyPage, openQuestion, openTab, see, seeNo, tap, type, untilConnected} from './support/user';
+import {
+  control,
+  enterCode,
+  field,
+  fillQuestion,
+  hasButton,
+  openAppAs,
+  openMyPage,
+  openQuestion,
+  openTab,
+  see,
+  seeNo,
+  tap,
+  type,
+  untilConnected,
+} from './support/user';
 
 setUpPhone();
 
@@ -15,7 +35,11 @@ const answeredQuestion = async (...ranks) => {
   const answers = [];
   for (const rank of ranks) {
     answerers.push(await community.answerer(rank, `Coach ${rank}`));
-    answers.push(await answerers.at(-1).answer(question, `Rank ${rank} says: ${SAMPLE_ANSWER}`));
+    answers.push(
+      await answerers
+        .at(-1)
+        .answer(question, `Rank ${rank} says: ${SAMPLE_ANSWER}`),
+    );
   }
   return {asker, question, answerers, answers};
 };
@@ -40,7 +64,9 @@ test('1. a new email user posts a training question with an image, and it is in 
   expect(row.getByText('Open')).toBeOnTheScreen();
   expect(row.getByText('Training')).toBeOnTheScreen();
   const [{uri, headers}] = row.getByLabelText('Attached photo').props.source;
-  expect((await fetch(uri, {headers})).headers.get('Content-Type')).toBe('image/jpeg');
+  expect((await fetch(uri, {headers})).headers.get('Content-Type')).toBe(
+    'image/jpeg',
+  );
 });
 
 test('2. with an open question, Ask shows a blocked message that links to it', async () => {
@@ -81,7 +107,9 @@ test('4. a 19-character answer cannot be submitted, and the counter shows 19/20'
   await see('19/20');
   expect(await control('Submit answer')).toBeDisabled();
   await type('Your answer', 'Run slowly, often 👨‍👩‍👧!');
-  await waitFor(async () => expect(await control('Submit answer')).toBeEnabled());
+  await waitFor(async () =>
+    expect(await control('Submit answer')).toBeEnabled(),
+  );
 });
 
 describe('5. two answerers go for the last slot', () => {
@@ -105,9 +133,18 @@ describe('5. two answerers go for the last slot', () => {
 
     const {order, code} = await rivalsTry;
     expect(order ?? code).toBe(order ? 3 : 'answers_closed');
-    await screen.findAllByText(order ? /answers closed/i : 'Yours is the 3rd answer. You earned 10 points.');
-    expect([(await rival.me()).points, (await onPhone.me()).points]).toEqual(order ? [10, 0] : [0, 10]);
-    expect(await rival.read(question)).toMatchObject({status: 'full', answerCount: 3});
+    await screen.findAllByText(
+      order
+        ? /answers closed/i
+        : 'Yours is the 3rd answer. You earned 10 points.',
+    );
+    expect([(await rival.me()).points, (await onPhone.me()).points]).toEqual(
+      order ? [10, 0] : [0, 10],
+    );
+    expect(await rival.read(question)).toMatchObject({
+      status: 'full',
+      answerCount: 3,
+    });
   });
 
   test('the winner sees order 3, the points and a full question', async () => {
@@ -124,7 +161,9 @@ describe('5. two answerers go for the last slot', () => {
     await tap('Submit answer');
 
     await see(/^Answers closed.*Your text is kept/);
-    expect(await field('Your answer')).toHaveDisplayValue('Typed with care, on the phone.');
+    expect(await field('Your answer')).toHaveDisplayValue(
+      'Typed with care, on the phone.',
+    );
     await tap('Back');
     await see('Full');
     await see('Typed with care, on the phone.');
@@ -158,7 +197,10 @@ test("6. choosing a rank-B answerer's 1st answer pays +30 and +100, pays the ask
 });
 
 test('7. on a completed question, Edit is absent', async () => {
-  const {asker, question, answerers, answers} = await answeredQuestion('A', 'B');
+  const {asker, question, answerers, answers} = await answeredQuestion(
+    'A',
+    'B',
+  );
   await openAppAs(answerers[1]);
   await openQuestion(question);
   expect(hasButton('Edit')).toBe(true);
@@ -202,7 +244,9 @@ test("9. a blocked user's answer brings no push and is not shown", async () => {
   await welcome.answer(question);
 
   // Events come in order, so the first would have arrived before the second.
-  await waitFor(() => expect(trayTitles()).toEqual(['Wanda answered your question']));
+  await waitFor(() =>
+    expect(trayTitles()).toEqual(['Wanda answered your question']),
+  );
   await seeNo(theirs.title);
   await openQuestion(question);
   await see(SAMPLE_ANSWER);
@@ -213,13 +257,18 @@ test("9. a blocked user's answer brings no push and is not shown", async () => {
 test('10. approval with rank S shows S on the profile, deletes the ID image and notifies the user', async () => {
   const applicant = await community.member('Noor');
   const {id} = await applicant.apply();
-  const identityPhotos = () => readdirSync(join(community.dataDir, 'identity'), {recursive: true}).filter(name => name.endsWith('.jpg'));
+  const identityPhotos = () =>
+    readdirSync(join(community.dataDir, 'identity'), {recursive: true}).filter(
+      name => name.endsWith('.jpg'),
+    );
   expect(identityPhotos()).toHaveLength(1);
   await openAppAs(applicant);
   await openMyPage('View your profile');
   await see('Questions');
 
-  await (await community.admin()).call('POST /admin/applications/:id/approve', {id, body: {rank: 'S'}});
+  await (
+    await community.admin()
+  ).call('POST /admin/applications/:id/approve', {id, body: {rank: 'S'}});
 
   await see('Screened answerer, rank S');
   expect(screen.getByRole('img', {name: 'Rank S'})).toBeOnTheScreen();
@@ -228,7 +277,10 @@ test('10. approval with rank S shows S on the profile, deletes the ID image and 
 });
 
 test('11. with push denied, Notification Settings shows Off and a button that opens the device settings', async () => {
-  Object.assign(device, {notificationsAllowed: null, allowsNotifications: false});
+  Object.assign(device, {
+    notificationsAllowed: null,
+    allowsNotifications: false,
+  });
   const opened = [];
   signals.settingsOpened.listen(page => opened.push(page));
   await openAppAs(await community.answerer());

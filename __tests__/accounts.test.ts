@@ -5,11 +5,23 @@ import {exportJWK, generateKeyPair, SignJWT} from 'jose';
 import {device, setNetwork} from '../preview/standIns/device';
 import {googleVerifier} from '../server/src/accounts/google';
 import {community, link, openApp, setUpPhone} from './support/phone';
-import {control, enterCode, field, hasButton, openAppAs, openMyPage, openTab, see, tap, type} from './support/user';
+import {
+  control,
+  enterCode,
+  field,
+  hasButton,
+  openAppAs,
+  openMyPage,
+  openTab,
+  see,
+  tap,
+  type,
+} from './support/user';
 
 const CLIENT_ID = 'test-client.apps.example.com';
 
-const accountKeys = () => [...device.disk.keys()].filter(key => /account|keychain/.test(key));
+const accountKeys = () =>
+  [...device.disk.keys()].filter(key => /account|keychain/.test(key));
 
 const signOut = async () => {
   await openMyPage('Sign out');
@@ -18,7 +30,9 @@ const signOut = async () => {
 };
 
 describe('by email', () => {
-  setUpPhone({appSettings: {googleWebClientId: CLIENT_ID, googleIosClientId: CLIENT_ID}});
+  setUpPhone({
+    appSettings: {googleWebClientId: CLIENT_ID, googleIosClientId: CLIENT_ID},
+  });
 
   test('a bad address and a wrong code are marked, and a pasted code may have spaces', async () => {
     openApp();
@@ -79,12 +93,19 @@ describe('by email', () => {
 
   test('the Google button is hidden while the server has Google sign-in off', async () => {
     const {queryClient} = openApp();
-    await waitFor(() => expect(queryClient.getQueryData(['GET /auth/options', {}])).toEqual({google: false}));
+    await waitFor(() =>
+      expect(queryClient.getQueryData(['GET /auth/options', {}])).toEqual({
+        google: false,
+      }),
+    );
     expect(hasButton('Continue with Google')).toBe(false);
   });
 
   test("signing out ends the sign-in, and the next account sees nothing of the first's", async () => {
-    const [first, second] = [await community.member('First'), await community.member('Second')];
+    const [first, second] = [
+      await community.member('First'),
+      await community.member('Second'),
+    ];
     const withdrawn = await first.ask({title: 'For my eyes only'});
     await first.call('POST /questions/:id/withdraw', withdrawn);
     const {currentSession} = await openAppAs(first);
@@ -98,12 +119,24 @@ describe('by email', () => {
     await signOut();
 
     await waitFor(() => expect(accountKeys()).toEqual([]));
-    await waitFor(async () => expect((await first.send('GET /me', {headers: {Authorization: `Bearer ${token}`}})).status).toBe(401));
+    await waitFor(async () =>
+      expect(
+        (
+          await first.send('GET /me', {
+            headers: {Authorization: `Bearer ${token}`},
+          })
+        ).status,
+      ).toBe(401),
+    );
     await enterCode(second.email);
     await openTab('Ask');
     expect(await field('Title')).toHaveDisplayValue('');
-    await waitFor(() => expect([...device.disk.values()].join()).toContain('Second'));
-    expect([...device.disk.values()].join()).not.toMatch(/First|my eyes|private draft/);
+    await waitFor(() =>
+      expect([...device.disk.values()].join()).toContain('Second'),
+    );
+    expect([...device.disk.values()].join()).not.toMatch(
+      /First|my eyes|private draft/,
+    );
   });
 
   test('signing out works offline', async () => {
@@ -131,11 +164,17 @@ describe('by email', () => {
 
   test('the token is in the keychain and nowhere else', async () => {
     const {currentSession} = await openAppAs(await community.member('Mika'));
-    await waitFor(() => expect([...device.disk.values()].join()).toContain('Mika'));
+    await waitFor(() =>
+      expect([...device.disk.values()].join()).toContain('Mika'),
+    );
 
-    const holders = [...device.disk].filter(([, text]) => text.includes(currentSession().token));
+    const holders = [...device.disk].filter(([, text]) =>
+      text.includes(currentSession().token),
+    );
 
-    expect(holders.map(([key]) => key)).toEqual(['keychain:community.runningq.session']);
+    expect(holders.map(([key]) => key)).toEqual([
+      'keychain:community.runningq.session',
+    ]);
   });
 });
 
@@ -146,24 +185,41 @@ describe('with Google', () => {
   beforeAll(async () => {
     keys = await generateKeyPair('RS256');
     const published = JSON.stringify({keys: [await exportJWK(keys.publicKey)]});
-    keyServer = createServer((_request, response) => response.end(published)).listen(0, '127.0.0.1');
+    keyServer = createServer((_request, response) =>
+      response.end(published),
+    ).listen(0, '127.0.0.1');
     await once(keyServer, 'listening');
   });
-  afterAll(() => { keyServer.close(); });
+  afterAll(() => {
+    keyServer.close();
+  });
 
   setUpPhone({
     appSettings: {googleWebClientId: CLIENT_ID, googleIosClientId: CLIENT_ID},
-    server: () => ({verifyGoogle: googleVerifier([CLIENT_ID], `http://127.0.0.1:${keyServer.address().port}`)}),
+    server: () => ({
+      verifyGoogle: googleVerifier(
+        [CLIENT_ID],
+        `http://127.0.0.1:${keyServer.address().port}`,
+      ),
+    }),
   });
 
   test('backing out does nothing, and going through reaches the account of that Gmail address', async () => {
     await community.member('Mika', 'sample.runner@gmail.com');
     openApp();
     await tap('Continue with Google');
-    await screen.findByRole('button', {name: 'Continue with Google', disabled: false});
+    await screen.findByRole('button', {
+      name: 'Continue with Google',
+      disabled: false,
+    });
     expect(link.requests).not.toContain('POST /auth/google');
 
-    device.googleIdToken = await new SignJWT({sub: '42', email: 'sample.runner@gmail.com', aud: CLIENT_ID, iss: 'accounts.google.com'})
+    device.googleIdToken = await new SignJWT({
+      sub: '42',
+      email: 'sample.runner@gmail.com',
+      aud: CLIENT_ID,
+      iss: 'accounts.google.com',
+    })
       .setProtectedHeader({alg: 'RS256'})
       .setExpirationTime('5m')
       .sign(keys.privateKey);

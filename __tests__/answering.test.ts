@@ -3,7 +3,18 @@ import {device, setNetwork} from '../preview/standIns/device';
 import {DAY} from '../server/src/time';
 import {SAMPLE_ANSWER} from '../server/testing/runner';
 import {community, link, openApp, setUpPhone} from './support/phone';
-import {control, field, hasButton, openAppAs, openMyPage, openQuestion, see, seeNo, tap, type} from './support/user';
+import {
+  control,
+  field,
+  hasButton,
+  openAppAs,
+  openMyPage,
+  openQuestion,
+  see,
+  seeNo,
+  tap,
+  type,
+} from './support/user';
 
 setUpPhone();
 
@@ -41,7 +52,9 @@ describe('the answerer', () => {
     await openAppAs(answerer);
     await openEditor();
     await type('Your answer', 'Half a thought');
-    await waitFor(() => expect([...device.disk.values()].join()).toContain('Half a thought'));
+    await waitFor(() =>
+      expect([...device.disk.values()].join()).toContain('Half a thought'),
+    );
 
     openApp();
     await openEditor();
@@ -73,7 +86,9 @@ describe('the answerer', () => {
     fireEvent.press(submit);
 
     await see('Yours is the 1st answer. You earned 30 points.');
-    expect(link.requests.filter(request => request.endsWith('/answers'))).toHaveLength(1);
+    expect(
+      link.requests.filter(request => request.endsWith('/answers')),
+    ).toHaveLength(1);
   });
 
   test('an edit shows the new text with its label', async () => {
@@ -115,7 +130,12 @@ describe('the answerer', () => {
     await asker.chooseBest(answer);
 
     await see('180');
-    expect(await control(/^Points by day\. (\w+ 0, ){4}\w+ 30, \w+ 0, \w+ 150$/, 'img')).toBeOnTheScreen();
+    expect(
+      await control(
+        /^Points by day\. (\w+ 0, ){4}\w+ 30, \w+ 0, \w+ 150$/,
+        'img',
+      ),
+    ).toBeOnTheScreen();
     await tap('Chosen as best answer');
     await see('Best answer');
   });
@@ -131,7 +151,10 @@ describe('the asker', () => {
     await openAppAs(asker);
     await openQuestion(question);
     await tap('Choose best');
-    await answerer.call('PATCH /answers/:id', {id: answer.id, body: {body: 'Quite different advice from before.'}});
+    await answerer.call('PATCH /answers/:id', {
+      id: answer.id,
+      body: {body: 'Quite different advice from before.'},
+    });
 
     await tap('Choose as best');
 
@@ -151,7 +174,9 @@ describe('the asker', () => {
     await tap('Good', 'checkbox');
 
     await see('Good 1');
-    await waitFor(async () => expect((await asker.read(question)).answers[0].goodCount).toBe(1));
+    await waitFor(async () =>
+      expect((await asker.read(question)).answers[0].goodCount).toBe(1),
+    );
   });
 
   test('Good rolls back, with a message, when it cannot be sent', async () => {
@@ -168,7 +193,10 @@ describe('the asker', () => {
 
   test('can ask an administrator to close a question whose only answer was removed', async () => {
     const admin = await community.admin();
-    await admin.call('POST /admin/answers/:id/hide', {id: answer.id, body: {reason: 'Unsafe'}});
+    await admin.call('POST /admin/answers/:id/hide', {
+      id: answer.id,
+      body: {reason: 'Unsafe'},
+    });
     await openAppAs(asker);
     await openQuestion(question);
     await see('An administrator removed 1 answer.');
@@ -177,7 +205,9 @@ describe('the asker', () => {
     await tap('Ask an administrator to close this');
 
     await see('An administrator has been asked to close this question.');
-    expect((await admin.call('GET /admin/reports')).items).toMatchObject([{targetId: question.id, reports: [{isCloseRequest: true}]}]);
+    expect((await admin.call('GET /admin/reports')).items).toMatchObject([
+      {targetId: question.id, reports: [{isCloseRequest: true}]},
+    ]);
   });
 
   test("opens the answerer's profile: medal, introduction, achievements, expertise, counts and past answers", async () => {
@@ -188,7 +218,13 @@ describe('the asker', () => {
 
     await tap('Anton');
 
-    for (const text of ['Track runner.', '2:39:30', 'Harbour Marathon · 26 Oct 2025 · 3:47 /km', 'Expertise', 'Best answers']) {
+    for (const text of [
+      'Track runner.',
+      '2:39:30',
+      'Harbour Marathon · 26 Oct 2025 · 3:47 /km',
+      'Expertise',
+      'Best answers',
+    ]) {
       await see(text);
     }
     expect(screen.getByRole('img', {name: 'Rank A'})).toBeOnTheScreen();
@@ -203,6 +239,8 @@ test("a withdrawn asker's question says that no best answer will be chosen", asy
   await openAppAs(answerer);
   await openQuestion(question);
 
-  expect(await see('The asker has left, so no best answer will be chosen.')).toBeOnTheScreen();
+  expect(
+    await see('The asker has left, so no best answer will be chosen.'),
+  ).toBeOnTheScreen();
   await seeNo('Mika');
 });

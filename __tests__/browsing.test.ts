@@ -2,16 +2,29 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {FlashList} from '@shopify/flash-list';
 import {device} from '../preview/standIns/device';
 import {community, setUpPhone} from './support/phone';
-import {field, fillQuestion, openAppAs, openTab, see, seeNo, tap, type} from './support/user';
+import {
+  field,
+  fillQuestion,
+  openAppAs,
+  openTab,
+  see,
+  seeNo,
+  tap,
+  type,
+} from './support/user';
 
 setUpPhone();
 
-const askAsNewMember = async question => (await community.member()).ask(question);
+const askAsNewMember = async question =>
+  (await community.member()).ask(question);
 const list = () => screen.UNSAFE_getByType(FlashList);
 
 describe('Home', () => {
   test('filters by category, and Following holds what followed runners asked or answered', async () => {
-    const [reader, coach] = [await community.member(), await community.answerer()];
+    const [reader, coach] = [
+      await community.member(),
+      await community.answerer(),
+    ];
     await askAsNewMember({title: 'About gels', category: 'nutrition'});
     await coach.answer(await askAsNewMember({title: 'About hills'}));
     await reader.call('POST /follows', {body: {userId: coach.id}});
@@ -64,7 +77,8 @@ describe('Ask', () => {
 
   test('refuses a photo over 5 MB, and says nothing when the picker is cancelled', async () => {
     await openTab('Ask');
-    device.choosePhoto = async () => new Blob([new Uint8Array(5 * 1024 * 1024 + 1)]);
+    device.choosePhoto = async () =>
+      new Blob([new Uint8Array(5 * 1024 * 1024 + 1)]);
     await tap('Library');
     await see(/over 5 MB/);
     expect(device.files.size).toBe(0);
@@ -80,7 +94,9 @@ describe('Search', () => {
   beforeEach(async () => {
     await askAsNewMember({title: 'Chasing a sub-20 5K'});
     await askAsNewMember({title: '膝が痛いときの練習', category: 'injury'});
-    await (await community.answerer('S', 'Zoë')).call('PATCH /me', {body: {selfIntro: 'Ultra coach'}});
+    await (
+      await community.answerer('S', 'Zoë')
+    ).call('PATCH /me', {body: {selfIntro: 'Ultra coach'}});
     await openAppAs(await community.member('Zoe the asker'));
     await openTab('Search');
   });

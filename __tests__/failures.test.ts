@@ -3,7 +3,21 @@ import {device, setNetwork} from '../preview/standIns/device';
 import {DAY} from '../server/src/time';
 import {SAMPLE_ANSWER, SAMPLE_QUESTION} from '../server/testing/runner';
 import {community, link, openApp, setUpPhone} from './support/phone';
-import {control, enterCode, field, fillQuestion, openAppAs, openMyPage, openQuestion, openTab, see, seeNo, tap, type, untilConnected} from './support/user';
+import {
+  control,
+  enterCode,
+  field,
+  fillQuestion,
+  openAppAs,
+  openMyPage,
+  openQuestion,
+  openTab,
+  see,
+  seeNo,
+  tap,
+  type,
+  untilConnected,
+} from './support/user';
 
 setUpPhone();
 
@@ -12,15 +26,20 @@ beforeEach(async () => {
   runner = await community.member('Mika');
 });
 
-const questionsOf = async ({id}) => (await runner.call('GET /users/:id/questions', {id})).items;
-const storedCache = () => device.disk.get(`running-q:account/${runner.id}/cache`) ?? '';
+const questionsOf = async ({id}) =>
+  (await runner.call('GET /users/:id/questions', {id})).items;
+const storedCache = () =>
+  device.disk.get(`running-q:account/${runner.id}/cache`) ?? '';
 
 /** Returns a function that makes 15 seconds pass for the calls made since. */
 const watchDeadlines = () => {
   const timers = jest.spyOn(globalThis, 'setTimeout');
   // Testing Library would take a mocked setTimeout for a fake clock.
   timers._isMockFunction = false;
-  return () => timers.mock.calls.filter(([, ms]) => ms === 15_000).findLast(([expire]) => /abort/.test(expire))[0]();
+  return () =>
+    timers.mock.calls
+      .filter(([, ms]) => ms === 15_000)
+      .findLast(([expire]) => /abort/.test(expire))[0]();
 };
 
 describe('offline', () => {
@@ -92,7 +111,9 @@ describe('a slow server', () => {
       const pass15Seconds = watchDeadlines();
       link.losesRepliesTo = /^POST \/questions/;
       await tap('Post question');
-      await waitFor(async () => expect(await questionsOf(runner)).toHaveLength(1));
+      await waitFor(async () =>
+        expect(await questionsOf(runner)).toHaveLength(1),
+      );
       expect(await control('Post question')).toBeBusy();
       pass15Seconds();
       link.losesRepliesTo = null;
@@ -111,7 +132,9 @@ describe('a slow server', () => {
 
       await see(/already posted/);
       await control(SAMPLE_QUESTION.title);
-      expect(await see('I rewrote the whole question meanwhile.')).toBeOnTheScreen();
+      expect(
+        await see('I rewrote the whole question meanwhile.'),
+      ).toBeOnTheScreen();
     });
   });
 });
@@ -136,7 +159,9 @@ test('a 409 shows its message and refreshes the screen', async () => {
 
   await tap('Post question');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/^You already have an open question\./);
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /^You already have an open question\./,
+  );
   await control('Asked from my other phone');
 });
 
@@ -145,7 +170,10 @@ test('a screen that throws offers a way back, and another try', async () => {
   const question = await runner.ask();
   const {queryClient} = await openAppAs(runner);
   await see(question.title);
-  queryClient.setQueryData(['GET /questions/:id', {id: question.id}], {...question, answers: null});
+  queryClient.setQueryData(['GET /questions/:id', {id: question.id}], {
+    ...question,
+    answers: null,
+  });
 
   await tap(question.title);
 

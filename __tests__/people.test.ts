@@ -2,7 +2,19 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {setNetwork} from '../preview/standIns/device';
 import {SAMPLE_ANSWER} from '../server/testing/runner';
 import {community, setUpPhone} from './support/phone';
-import {control, field, openAppAs, openMyPage, openQuestion, openTab, pick, see, seeNo, tap, type} from './support/user';
+import {
+  control,
+  field,
+  openAppAs,
+  openMyPage,
+  openQuestion,
+  openTab,
+  pick,
+  see,
+  seeNo,
+  tap,
+  type,
+} from './support/user';
 
 setUpPhone();
 
@@ -78,12 +90,18 @@ describe("one's own profile", () => {
     await openMyPage('Runner Profile');
     await tap('Add a personal best');
     await tap('Add a personal best');
-    screen.getAllByLabelText('Distance').forEach(picker => fireEvent(picker, 'valueChange', 'half'));
-    screen.getAllByLabelText('Time').forEach(input => fireEvent.changeText(input, '1:40:00'));
+    screen
+      .getAllByLabelText('Distance')
+      .forEach(picker => fireEvent(picker, 'valueChange', 'half'));
+    screen
+      .getAllByLabelText('Time')
+      .forEach(input => fireEvent.changeText(input, '1:40:00'));
 
     await tap('Save');
 
-    expect(await see('Give each distance one personal best.')).toBeOnTheScreen();
+    expect(
+      await see('Give each distance one personal best.'),
+    ).toBeOnTheScreen();
   });
 
   test('My Questions and My Answers list them', async () => {
@@ -95,20 +113,25 @@ describe("one's own profile", () => {
     await tap('Back');
     await tap('My Answers');
 
-    expect(await control(question.title)).toHaveTextContent(SAMPLE_ANSWER, {exact: false});
+    expect(await control(question.title)).toHaveTextContent(SAMPLE_ANSWER, {
+      exact: false,
+    });
   });
 });
 
 describe('following', () => {
   test('shows in both lists, and can be undone', async () => {
     await other.call('POST /follows', {body: {userId: me.id}});
-    const followers = async () => (await other.call('GET /users/:id/followers', {id: other.id})).items;
+    const followers = async () =>
+      (await other.call('GET /users/:id/followers', {id: other.id})).items;
     await openAppAs(me);
     await openMyPage('Followers');
     await tap('Theo');
 
     await tap('Follow');
-    await waitFor(async () => expect(await followers()).toMatchObject([{nickname: 'Bea'}]));
+    await waitFor(async () =>
+      expect(await followers()).toMatchObject([{nickname: 'Bea'}]),
+    );
     await tap('Back');
     await tap('Back');
     await tap('Following');
@@ -153,7 +176,11 @@ describe('safety', () => {
 
     await see('You have already reported this.');
     const {items} = await (await community.admin()).call('GET /admin/reports');
-    expect(items.map(({reports}) => reports.map(({note}) => note))).toEqual([['About the question'], ['About the answer'], ['About the user']]);
+    expect(items.map(({reports}) => reports.map(({note}) => note))).toEqual([
+      ['About the question'],
+      ['About the answer'],
+      ['About the user'],
+    ]);
   });
 
   test('blocking from a profile hides their questions until Unblock', async () => {

@@ -3,11 +3,25 @@ import {BackHandler, Platform} from 'react-native';
 import {device, setNetwork, signals} from '../preview/standIns/device';
 import {DAY} from '../server/src/time';
 import {community, openApp, setUpPhone} from './support/phone';
-import {control, field, hasButton, openAppAs, openMyPage, openQuestion, openTab, pick, see, seeNo, tap, type} from './support/user';
+import {
+  control,
+  field,
+  hasButton,
+  openAppAs,
+  openMyPage,
+  openQuestion,
+  openTab,
+  pick,
+  see,
+  seeNo,
+  tap,
+  type,
+} from './support/user';
 
 setUpPhone();
 
-const decide = async (route, id, body) => (await community.admin()).call(route, {id, body});
+const decide = async (route, id, body) =>
+  (await community.admin()).call(route, {id, body});
 
 const startApplication = async () => {
   await openMyPage('Apply as an Answerer');
@@ -36,7 +50,8 @@ const goToReview = async () => {
   await see('Is everything right?');
 };
 
-const applicationsOf = async runner => (await runner.call('GET /applications')).items;
+const applicationsOf = async runner =>
+  (await runner.call('GET /applications')).items;
 
 describe('the application wizard', () => {
   let runner;
@@ -65,7 +80,17 @@ describe('the application wizard', () => {
       {
         status: 'pending',
         expertise: ['Marathon', 'Heat'],
-        achievements: [{event: 'full', timeSec: 9570, date: '2025-10-26', raceName: 'Harbour Marathon', resultUrl: 'https://example.com/results/41', division: 'women', age: 38}],
+        achievements: [
+          {
+            event: 'full',
+            timeSec: 9570,
+            date: '2025-10-26',
+            raceName: 'Harbour Marathon',
+            resultUrl: 'https://example.com/results/41',
+            division: 'women',
+            age: 38,
+          },
+        ],
       },
     ]);
     await waitFor(() => expect(device.files.size).toBe(0));
@@ -108,19 +133,30 @@ describe('the application wizard', () => {
 
   test('keeps everything typed across steps, leaving and a restart, but never the photo', async () => {
     await goToReview();
-    for (const question of ['Can you show who you are?', 'What can you help with?', 'What are your best results?']) {
+    for (const question of [
+      'Can you show who you are?',
+      'What can you help with?',
+      'What are your best results?',
+    ]) {
       await tap('Previous step');
       await see(question);
     }
     await tap('Add another achievement');
-    fireEvent.changeText(screen.getAllByLabelText('Race name')[1], 'Half-typed');
+    fireEvent.changeText(
+      screen.getAllByLabelText('Race name')[1],
+      'Half-typed',
+    );
     await tap('Back');
     await waitFor(() => expect(device.files.size).toBe(0));
 
     openApp();
     await startApplication();
 
-    expect((await screen.findAllByLabelText('Race name')).map(input => input.props.value)).toEqual(['Harbour Marathon', 'Half-typed']);
+    expect(
+      (await screen.findAllByLabelText('Race name')).map(
+        input => input.props.value,
+      ),
+    ).toEqual(['Harbour Marathon', 'Half-typed']);
     await tap('Remove achievement 2');
     await tap('Next step');
     expect(await control('Race pacing', 'checkbox')).toBeChecked();
@@ -145,18 +181,21 @@ describe('the application wizard', () => {
   test.each([
     ['Camera', 'cameraAllowed', /isn't allowed to use your camera/],
     ['Library', 'libraryAllowed', /isn't allowed to use your photos/],
-  ])('explains a denied %s, and offers the settings', async (source, permission, explanation) => {
-    const opened = [];
-    signals.settingsOpened.listen(page => opened.push(page));
-    device[permission] = false;
-    await goToPhotoStep();
+  ])(
+    'explains a denied %s, and offers the settings',
+    async (source, permission, explanation) => {
+      const opened = [];
+      signals.settingsOpened.listen(page => opened.push(page));
+      device[permission] = false;
+      await goToPhotoStep();
 
-    await tap(source);
+      await tap(source);
 
-    await see(explanation);
-    await tap('Open device settings');
-    expect(opened).toEqual(['application']);
-  });
+      await see(explanation);
+      await tap('Open device settings');
+      expect(opened).toEqual(['application']);
+    },
+  );
 
   test("goes back one step on Android's back button", async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
@@ -182,7 +221,9 @@ describe('the status screen', () => {
     await openMyPage('Apply as an Answerer, Pending');
     await see('Waiting for review');
 
-    await decide('POST /admin/applications/:id/request-photo', id, {reason: 'The name is blurred.'});
+    await decide('POST /admin/applications/:id/request-photo', id, {
+      reason: 'The name is blurred.',
+    });
 
     await see('A new photo is needed');
     await see('The name is blurred.');
@@ -194,7 +235,9 @@ describe('the status screen', () => {
   });
 
   test('gives a rejection its reason and the date to apply again', async () => {
-    await decide('POST /admin/applications/:id/reject', id, {reason: 'We could not find this result.'});
+    await decide('POST /admin/applications/:id/reject', id, {
+      reason: 'We could not find this result.',
+    });
     await openAppAs(runner);
     await openMyPage('Apply as an Answerer');
 
@@ -205,7 +248,9 @@ describe('the status screen', () => {
 
   test('brings a rejected application back for correction once the wait is over', async () => {
     community.passTime(-31 * DAY);
-    await decide('POST /admin/applications/:id/reject', id, {reason: 'No link.'});
+    await decide('POST /admin/applications/:id/reject', id, {
+      reason: 'No link.',
+    });
     community.passTime(31 * DAY);
     await openAppAs(runner);
     await openMyPage('Apply as an Answerer');
@@ -224,10 +269,15 @@ describe('the status screen', () => {
     await decide('POST /admin/applications/:id/approve', id, {rank: 'B'});
     await control('Answer');
 
-    await decide('PUT /admin/users/:id/rank', runner.id, {rank: null, reason: 'The result was annulled.'});
+    await decide('PUT /admin/users/:id/rank', runner.id, {
+      rank: null,
+      reason: 'The result was annulled.',
+    });
     await see('Only screened runners can answer.');
     await tap('Apply as an Answerer');
-    expect(await see('An administrator revoked your rank: The result was annulled.')).toBeOnTheScreen();
+    expect(
+      await see('An administrator revoked your rank: The result was annulled.'),
+    ).toBeOnTheScreen();
   });
 
   test('an answerer applies for a higher rank, and keeps the medal meanwhile', async () => {

@@ -14,7 +14,7 @@ const REPLACEMENTS = {
   ),
   'react-native': here('phone/reactNative.tsx'),
   'react-native-linear-gradient': here('phone/LinearGradient.tsx'),
-  'react-native-vector-icons': 'react-native-vector-icons/dist/index.js',
+  'react-native-vector-icons/(lib/.*)': 'react-native-vector-icons/dist/$1.js',
   '.*/app.settings.json': here('phone/settings.ts'),
 };
 

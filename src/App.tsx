@@ -15,13 +15,19 @@ import {socketGateway} from './push/socketGateway';
 
 const App = ({gateway = socketGateway}: {gateway?: PushGateway}) => (
   <QueryClientProvider client={queryClient}>
-<NoticeProvider><SessionProvider><PushProvider gateway={gateway}>
-{/* Innermost, because it renders nothing when iOS starts the app in the background, and push must still run. */}
-<SafeAreaProvider initialMetrics={initialWindowMetrics}>
-<StatusBar barStyle="dark-content" />
-<AppNavigator />
-<Toast />
-</SafeAreaProvider></PushProvider></SessionProvider></NoticeProvider></QueryClientProvider>
+    <NoticeProvider>
+      <SessionProvider>
+        <PushProvider gateway={gateway}>
+          {/* Innermost, because it renders nothing when iOS starts the app in the background, and push must still run. */}
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <StatusBar barStyle="dark-content" />
+            <AppNavigator />
+            <Toast />
+          </SafeAreaProvider>
+        </PushProvider>
+      </SessionProvider>
+    </NoticeProvider>
+  </QueryClientProvider>
 );
 
 export default App;

@@ -15,7 +15,8 @@ export const startLink = async serverUrl => {
     /** Both ends learn that their connections are gone. */
     cut: () => pipes.forEach(pipe => pipe.destroy()),
     /** The open sockets stay open at both ends, and carry nothing more. */
-    silenceSockets: () => link.sockets().forEach(pipe => (pipe.isSilent = true)),
+    silenceSockets: () =>
+      link.sockets().forEach(pipe => (pipe.isSilent = true)),
     async stop() {
       link.cut();
       await once(relay.close(), 'close');
@@ -23,7 +24,11 @@ export const startLink = async serverUrl => {
   };
 
   const relay = createServer({noDelay: true}, phone => {
-    const server = connect({host: '127.0.0.1', port: new URL(serverUrl).port, noDelay: true});
+    const server = connect({
+      host: '127.0.0.1',
+      port: new URL(serverUrl).port,
+      noDelay: true,
+    });
     const pipe = {
       destroy() {
         pipes.delete(pipe);
@@ -34,7 +39,8 @@ export const startLink = async serverUrl => {
     pipes.add(pipe);
 
     phone.on('data', bytes => {
-      const [, request] = /^([A-Z]+ \S+) HTTP/.exec(bytes.toString('latin1', 0, 500)) ?? [];
+      const [, request] =
+        /^([A-Z]+ \S+) HTTP/.exec(bytes.toString('latin1', 0, 500)) ?? [];
       if (request) {
         link.requests.push(request);
         pipe.isSocket = request === 'GET /push/stream';
@@ -42,9 +48,14 @@ export const startLink = async serverUrl => {
       }
       return pipe.isSilent || server.write(bytes);
     });
-    server.on('data', bytes => pipe.isSilent || pipe.losesReply || phone.write(bytes));
+    server.on(
+      'data',
+      bytes => pipe.isSilent || pipe.losesReply || phone.write(bytes),
+    );
     phone.on('error', () => {}).on('close', pipe.destroy);
-    server.on('error', () => {}).on('close', () => pipe.isSilent || phone.end());
+    server
+      .on('error', () => {})
+      .on('close', () => pipe.isSilent || phone.end());
   });
 
   await once(relay.listen(0, '127.0.0.1'), 'listening');

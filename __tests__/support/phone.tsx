@@ -8,7 +8,11 @@ import {samplePhoto} from '../../server/testing/runner';
 import {startLink} from './link';
 
 // Libraries load once a file. The app's own modules load afresh at each start, as after a kill.
-for (const name of [...Object.keys(dependencies), 'react/jsx-runtime', '@hookform/resolvers/zod']) {
+for (const name of [
+  ...Object.keys(dependencies),
+  'react/jsx-runtime',
+  '@hookform/resolvers/zod',
+]) {
   if (/react|zod|contract|flash-list/.test(name)) {
     const library = require(name);
     jest.doMock(name, () => library);
@@ -16,7 +20,9 @@ for (const name of [...Object.keys(dependencies), 'react/jsx-runtime', '@hookfor
 }
 
 const appStateChanged = new Signal();
-AppState.addEventListener = (_type, listener) => ({remove: appStateChanged.listen(listener)});
+AppState.addEventListener = (_type, listener) => ({
+  remove: appStateChanged.listen(listener),
+});
 
 export const moveApp = state => {
   AppState.currentState = state;
@@ -42,7 +48,10 @@ export const killApp = () => {
 /** Starts the app's JavaScript with no screen, as the system does for background work. */
 export const startProcess = () => {
   killApp();
-  jest.doMock('../../app.settings.json', () => ({serverUrl: link.url, ...settings}));
+  jest.doMock('../../app.settings.json', () => ({
+    serverUrl: link.url,
+    ...settings,
+  }));
   let app;
   jest.isolateModules(() => {
     app = {
@@ -79,7 +88,10 @@ export const setUpPhone = ({server = () => ({}), appSettings = {}} = {}) => {
     community = await startCommunity(server());
     link = await startLink(community.url);
     const photo = new Blob([await samplePhoto()]);
-    Object.assign(device, factorySettings(), {notificationsAllowed: true, choosePhoto: async () => photo});
+    Object.assign(device, factorySettings(), {
+      notificationsAllowed: true,
+      choosePhoto: async () => photo,
+    });
     Object.assign(scheduler, {onFetch: undefined, finished: []});
   });
 
@@ -91,4 +103,5 @@ export const setUpPhone = ({server = () => ({}), appSettings = {}} = {}) => {
   });
 };
 
-export const trayTitles = () => [...device.tray.values()].map(({title}) => title);
+export const trayTitles = () =>
+  [...device.tray.values()].map(({title}) => title);

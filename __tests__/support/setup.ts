@@ -9,7 +9,10 @@ for (const [name, file] of Object.entries(standIns)) {
   const standIn = require(`../../preview/standIns/${file}`);
   jest.doMock(name, () => standIn);
 }
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 Object.assign(globalThis, {WebSocket, FormData: PhoneFormData});
 

@@ -3,21 +3,28 @@ import {community, link, openApp} from './phone';
 
 export const see = text => screen.findByText(text);
 
-export const seeNo = text => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+export const seeNo = text =>
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
-export const control = (name, role = 'button') => screen.findByRole(role, {name});
+export const control = (name, role = 'button') =>
+  screen.findByRole(role, {name});
 
-export const hasButton = name => screen.queryAllByRole('button', {name}).length > 0;
+export const hasButton = name =>
+  screen.queryAllByRole('button', {name}).length > 0;
 
-export const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
+export const tap = async (name, role = 'button') => {
+  fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
+};
 
 export const openTab = name => tap(new RegExp(`^${name}(,|$)`), 'tab');
 
 export const field = label => screen.findByLabelText(label);
 
-export const type = async (label, text) => fireEvent.changeText(await field(label), text);
+export const type = async (label, text) =>
+  fireEvent.changeText(await field(label), text);
 
-export const pick = async (label, value) => fireEvent(await field(label), 'valueChange', value);
+export const pick = async (label, value) =>
+  fireEvent(await field(label), 'valueChange', value);
 
 export const openMyPage = async item => {
   await openTab('My Page');
@@ -37,7 +44,8 @@ export const enterCode = async email => {
   await tap('Sign in');
 };
 
-export const untilConnected = () => waitFor(() => expect(link.sockets().length).toBe(1));
+export const untilConnected = () =>
+  waitFor(() => expect(link.sockets().length).toBe(1));
 
 /** Opens the app and signs in through its screens, as a runner whom the server already knows. */
 export const openAppAs = async (runner, props = {}) => {

@@ -68,7 +68,15 @@ export const useList = <R extends ListRoute, Item = ItemOf<R>>(
     isPaused,
     isLoadingMore: isFetchingNextPage,
     moreFailed: isFetchNextPageError,
-    loadMore: () => hasNextPage && !isFetchingNextPage && fetchNextPage(),
+    loadMore: async () => {
+      if (hasNextPage && !isFetchingNextPage) {
+        // Asking for the next page would cancel a refresh under way.
+        if (queryClient.isFetching({queryKey, exact: true})) {
+          await refetch({cancelRefetch: false});
+        }
+        await fetchNextPage({cancelRefetch: false});
+      }
+    },
     /** Starts again from the first page. */
     refetch: () => {
       queryClient.setQueryData<Pages<Item>>(
@@ -144,12 +152,11 @@ type Toggle = {
   send: (isOn: boolean) => Promise<unknown>;
 };
 
-/** A switch that flips at once, and flips back with a notice if the server does not follow. */
+/** A switch that flips at once, and flips back if the server does not follow. */
 export const useToggle = ({name, show, send}: Toggle) => {
   const taps = useRef({pending: 0, onServer: false}).current;
   return useMutation({
     scope: {id: name},
-    meta: {hasNoForm: true},
     mutationFn: send,
     onMutate: isOn => {
       if (taps.pending++ === 0) {
@@ -163,5 +170,5 @@ export const useToggle = ({name, show, send}: Toggle) => {
         show(taps.onServer);
       }
     },
-  }).mutate;
+  }).mutateAsync;
 };

@@ -24,9 +24,9 @@ export const useAnswererSearch = (q: string) =>
     query: {type: 'answerers', q},
   });
 
-/** Slots go fast, so a question is soon stale. `pollMs` keeps checking it. */
+/** Slots go fast, so a question is checked each time it is opened. `pollMs` keeps checking it. */
 export const useQuestion = (id: string, pollMs?: number) =>
-  useQuery({...questionRead(id), staleTime: 1000, refetchInterval: pollMs});
+  useQuery({...questionRead(id), staleTime: 0, refetchInterval: pollMs});
 
 const afterOwnQuestionChanged = (question: Question) => {
   storeQuestion(question);

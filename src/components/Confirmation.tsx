@@ -23,9 +23,12 @@ const Confirmation = ({
   onClose,
 }: ConfirmationProps) => {
   const action = useAction(() =>
-    onConfirm().then(onClose, error =>
-      isOutOfDate(error) ? onClose() : Promise.reject(error),
-    ),
+    onConfirm().then(onClose, error => {
+      if (isOutOfDate(error)) {
+        onClose();
+      }
+      throw error;
+    }),
   );
   return (
     <>

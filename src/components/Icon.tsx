@@ -1,4 +1,4 @@
-import {createIconSet} from 'react-native-vector-icons';
+import createIconSet from 'react-native-vector-icons/lib/create-icon-set';
 import {colors} from '../theme';
 
 /** Font Awesome 5's code points for the icons in use. Its ready-made set would bring three fonts and every name. */

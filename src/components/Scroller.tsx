@@ -1,10 +1,5 @@
 import {useRef, type ReactNode, type RefObject} from 'react';
-import {
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  TextInput,
-} from 'react-native';
+import {RefreshControl, ScrollView, StyleSheet, TextInput} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {space} from '../theme';
 import {useBottomClearance} from './useBottomClearance';

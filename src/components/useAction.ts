@@ -1,5 +1,6 @@
 import {useRef, useState} from 'react';
 import {isOutOfDate} from '../api/queryClient';
+import {useShowFailure} from '../contexts/NoticeContext';
 
 export type Action = {
   run: () => Promise<void>;
@@ -13,6 +14,7 @@ export const useAction = (work: () => Promise<unknown>): Action => {
     isPending: false,
     failure: null,
   });
+  const showFailure = useShowFailure();
   // State would be too late for the second tap of a double tap.
   const isRunning = useRef(false);
 
@@ -22,13 +24,16 @@ export const useAction = (work: () => Promise<unknown>): Action => {
     }
     isRunning.current = true;
     setState({isPending: true, failure: null});
-    const failure = await work().then(
+    const error = await work().then(
       () => null,
-      // The toast shows those.
-      (error: Error) => (isOutOfDate(error) ? null : error),
+      (thrown: Error) => thrown,
     );
     isRunning.current = false;
-    setState({isPending: false, failure});
+    if (isOutOfDate(error)) {
+      // The refresh that follows may take the form away, so the message cannot live there.
+      showFailure(error);
+    }
+    setState({isPending: false, failure: isOutOfDate(error) ? null : error});
   };
 
   return {...state, run};

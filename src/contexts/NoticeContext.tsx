@@ -1,5 +1,4 @@
-import {useEffect, useState, type ReactNode} from 'react';
-import {isOutOfDate, queryClient} from '../api/queryClient';
+import {useState, type ReactNode} from 'react';
 import {requiredContext} from './required';
 
 export type Notice = {tone: 'success' | 'error'; message: string};
@@ -12,23 +11,14 @@ const [ShowNoticeContext, useShowNotice] =
   requiredContext<(notice: Notice | null) => void>('NoticeProvider');
 export {useShownNotice, useShowNotice};
 
+/** For a failure that has no form to show it. */
+export const useShowFailure = () => {
+  const showNotice = useShowNotice();
+  return ({message}: Error) => showNotice({tone: 'error', message});
+};
+
 const NoticeProvider = ({children}: {children: ReactNode}) => {
   const [notice, showNotice] = useState<Notice | null>(null);
-
-  // The refresh after such a refusal may take the form away, so its message cannot live there.
-  useEffect(
-    () =>
-      queryClient.getMutationCache().subscribe(event => {
-        const error =
-          event.type === 'updated' &&
-          event.action.type === 'error' &&
-          (event.action.error as Error);
-        if (error && (event.mutation.meta?.hasNoForm || isOutOfDate(error))) {
-          showNotice({tone: 'error', message: error.message});
-        }
-      }),
-    [],
-  );
 
   return (
     <ShowNoticeContext value={showNotice}>

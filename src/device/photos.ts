@@ -68,7 +68,9 @@ export const pickPhoto = async (source: PhotoSource): Promise<Photo | null> => {
 export const deletePhoto = async (photo: Photo) => {
   const path = photo.uri.replace('file://', '');
   const folder = path.slice(0, path.lastIndexOf('/') + 1);
-  const copies = photo.originalName ? [path, folder + photo.originalName] : [path];
+  const copies = photo.originalName
+    ? [path, folder + photo.originalName]
+    : [path];
   // Not every platform makes every copy, and a missing one rejects.
   await Promise.allSettled(copies.map(copy => ImagePicker.cleanSingle(copy)));
   photosInUse.delete(photo);
@@ -80,4 +82,5 @@ export const deletePhoto = async (photo: Photo) => {
 const emptyPickersFolder = () => ImagePicker.clean().catch(() => {});
 
 /** Deletes what a killed app left behind. On Android, MainApplication does it, since the picker would ask for a permission. */
-export const deleteLeftoverPhotos = () => Platform.OS === 'ios' && emptyPickersFolder();
+export const deleteLeftoverPhotos = () =>
+  Platform.OS === 'ios' && emptyPickersFolder();

@@ -1,6 +1,7 @@
 import type {Answer} from '@running-q/contract';
 import {StyleSheet} from 'react-native';
 import {useGood} from '../../api/answers';
+import {useShowFailure} from '../../contexts/NoticeContext';
 import {colors, radii, space} from '../../theme';
 import Icon from '../Icon';
 import Tag from '../Tag';
@@ -10,6 +11,7 @@ import Text from '../Text';
 /** A switch for the asker, and a plain count for everyone else. */
 const GoodToggle = ({answer}: {answer: Answer}) => {
   const setGood = useGood(answer);
+  const showFailure = useShowFailure();
   const isGood = answer.goodCount > 0;
   const label = `Good ${answer.goodCount}`;
 
@@ -21,7 +23,7 @@ const GoodToggle = ({answer}: {answer: Answer}) => {
       role="checkbox"
       aria-label="Good"
       aria-checked={isGood}
-      onPress={() => setGood(!isGood)}
+      onPress={() => setGood(!isGood).catch(showFailure)}
       style={[styles.toggle, isGood && styles.given]}>
       <Icon
         name="thumbs-up"
