@@ -9,7 +9,7 @@ import {isMultipart, NO_BODY, withBody, type RawBody} from './body';
 import type {Jpeg} from './handlers';
 import {attemptOf, onlyOnce} from './idempotency';
 import {clientOf} from './rateLimits';
-import {jpegReply, jsonReply, responder} from './replies';
+import {jpegReply, jsonReply, responder, type HttpContext} from './replies';
 import {validate, validateBody} from './validate';
 
 /** Puts a handler behind all that its route's entry in the contract asks for. */
@@ -24,7 +24,7 @@ export const endpoint = (
   const isWrite = method !== 'GET';
   const idName = /:(\w+)/.exec(path)?.[1];
 
-  return responder(log, route, async ({req, env: {incoming: request}}) => {
+  const serve = async ({req, env: {incoming: request}}: HttpContext) => {
     const token = bearerToken(request.headers.authorization);
     const viewer =
       spec.access === 'visitor'
@@ -71,5 +71,11 @@ export const endpoint = (
     return spec.reply === 'jpeg'
       ? jpegReply(result as Jpeg)
       : jsonReply(result);
-  });
+  };
+
+  return responder(
+    log,
+    route,
+    isWrite ? serve : context => store.read(() => serve(context)),
+  );
 };

@@ -16,6 +16,8 @@ export const openDatabase = (file: string): Database.Database => {
     database.pragma('foreign_keys = ON');
     database.pragma('secure_delete = ON');
     database.pragma('temp_store = MEMORY');
+    // Pages are read where the system already caches them, with no call and no copy.
+    database.pragma(`mmap_size = ${2 ** 31}`);
     migrate(database);
     database.pragma('journal_mode = WAL');
     return database;

@@ -60,3 +60,21 @@ test('when a full disk undoes a shared commit, no write in it is acknowledged', 
   expect(heard).toEqual([]);
   expect(await runLap(4)).toBe('saved');
 });
+
+test('reads that arrive together share a snapshot, and one that fails fails alone', async () => {
+  const outcomes = await Promise.allSettled([
+    store.read(async () => store.database.inTransaction),
+    store.read(async () => store.database.exec('SELECT pace FROM laps')),
+    runLap(1),
+    store.read(async () => store.tuples(selectLaps)),
+  ]);
+
+  expect(outcomes.map(({value, reason}) => value ?? reason.code)).toEqual([
+    true,
+    'SQLITE_ERROR',
+    'saved',
+    [],
+  ]);
+  expect(await store.read(async () => store.tuples(selectLaps))).toEqual([[1]]);
+  expect(store.database.inTransaction).toBe(false);
+});

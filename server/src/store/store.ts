@@ -32,6 +32,8 @@ export class Tx extends Reader {
   }
 }
 
+type Read = {apply: () => void; reject: (error: unknown) => void};
+
 type Write = {
   /** Runs the work, and returns what to do once it is durable. */
   apply: () => () => void;
@@ -42,7 +44,7 @@ const LOCK_RETRY_MS = 25;
 const LOCK_RETRIES = 100;
 
 /**
- * Reads run at once. Writes that arrive together share one commit, and so one sync to disk. Each has
+ * Writes that arrive together share one commit, and so one sync to disk. Each has
  * its own savepoint, so a refusal undoes only itself, and none is answered before it is durable.
  */
 export class Store extends Reader {
@@ -50,6 +52,7 @@ export class Store extends Reader {
   private readonly tx: Tx;
   private readonly atomically;
   private readonly listeners: ((effect: Effect) => void)[] = [];
+  private readonly reads: Read[] = [];
   private waiting: Write[] = [];
 
   constructor(database: Database, clock: Clock) {
@@ -65,6 +68,16 @@ export class Store extends Reader {
   /** A listener must not throw: the write that it hears of is already committed. */
   onEffect(listener: (effect: Effect) => void) {
     this.listeners.push(listener);
+  }
+
+  /** Reads that arrive together share one snapshot, and so one lock, until each first awaits. */
+  read<Result>(work: () => Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const apply = () => resolve(work());
+      if (this.reads.push({apply, reject}) === 1) {
+        setImmediate(() => this.readTogether(this.reads.splice(0)));
+      }
+    });
   }
 
   write<Result>(work: (tx: Tx) => Result): Promise<Result> {
@@ -85,6 +98,14 @@ export class Store extends Reader {
         setImmediate(() => this.commit());
       }
     });
+  }
+
+  private readTogether(reads: Read[]) {
+    try {
+      this.atomically(() => reads.forEach(read => read.apply()));
+    } catch (error) {
+      reads.forEach(read => read.reject(error));
+    }
   }
 
   private async commit() {
