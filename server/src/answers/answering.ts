@@ -5,7 +5,7 @@ import {notifyOfAnswer} from '../push/notify';
 import {enforce, refusalTo} from '../questions/permissions';
 import {loadAnswer, loadThread} from '../questions/thread';
 import {viewAnswer} from '../questions/view';
-import {sql} from '../store/sql';
+import {parseJson, sql} from '../store/sql';
 import type {Tx} from '../store/store';
 import {later} from '../time';
 
@@ -44,7 +44,7 @@ export const submitAnswer = (
     answerId,
   });
 
-  return {...viewAnswer(tx, viewer, answerId), pointsEarned};
+  return {...parseJson(viewAnswer(tx, viewer, answerId)), pointsEarned};
 };
 
 const updateBody = sql`UPDATE answers SET body = @body, edited_at = @editedAt WHERE id = @answerId AND body <> @body`;

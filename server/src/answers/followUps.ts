@@ -2,7 +2,8 @@ import type {FollowUp} from '@running-q/contract';
 import type {Viewer} from '../accounts/sessions';
 import {notifyOfAnswer} from '../push/notify';
 import {enforce, refusalTo} from '../questions/permissions';
-import {FOLLOW_UP_JSON, loadAnswer} from '../questions/thread';
+import {loadAnswer} from '../questions/thread';
+import {FOLLOW_UP_JSON} from '../questions/view';
 import {found, sql, type Json} from '../store/sql';
 import type {Tx} from '../store/store';
 

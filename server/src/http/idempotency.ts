@@ -4,7 +4,7 @@ import {sql} from '../store/sql';
 import type {Tx} from '../store/store';
 import {DAY, later} from '../time';
 import type {RawBody} from './body';
-import {toJsonText} from './replies';
+import {toJson} from './replies';
 
 const KEY_LENGTH = 255;
 
@@ -49,7 +49,7 @@ export const onlyOnce = (
     }
     return first.reply;
   }
-  const reply = toJsonText(work());
+  const reply = toJson(work())?.toString() ?? null;
   tx.run(insertReply, {
     ...attempt,
     userId,

@@ -34,16 +34,18 @@ const outgoing = (
   },
 });
 
-/** A string is JSON already; no value is no body. */
-export const toJsonText = (result: unknown): string | null => {
+/** Text and bytes are JSON already; no value is no body. */
+export const toJson = (result: unknown): Outgoing['body'] => {
   if (result === undefined || result === null) {
     return null;
   }
-  return typeof result === 'string' ? result : JSON.stringify(result);
+  return typeof result === 'string' || result instanceof Buffer
+    ? result
+    : JSON.stringify(result);
 };
 
 export const jsonReply = (result: unknown, status = 200): Outgoing => {
-  const body = toJsonText(result);
+  const body = toJson(result);
   return outgoing(
     body === null ? 204 : status,
     body,

@@ -3,7 +3,7 @@ import type {AuditEntry} from '@running-q/contract/admin';
 import type {Viewer} from '../accounts/sessions';
 import type {Reader} from '../store/connection';
 import {asId, asPerson} from '../store/fragments';
-import {jsonPage, PAGE_LIMIT, type Keyed} from '../store/page';
+import {jsonPage, list} from '../store/page';
 import {sql} from '../store/sql';
 import type {Tx} from '../store/store';
 
@@ -30,13 +30,13 @@ export const audit = (
   });
 };
 
-const selectEntries = sql<Keyed<AuditEntry>>`
+const selectEntries = list<AuditEntry>`
   SELECT e.id, json_object(
     'id', ${asId('e.id')}, 'admin', json(iif(u.id NOTNULL, ${asPerson('u')})), 'action', e.action,
     'targetType', e.target_type, 'targetId', ${asId('e.target_id')}, 'rank', e.rank, 'createdAt', e.created_at)
   FROM audit_log e LEFT JOIN users u ON u.id = e.admin_id
   WHERE e.id < @before
-  ORDER BY e.id DESC ${PAGE_LIMIT}`;
+  ORDER BY e.id DESC`;
 
 export const listAudit = (db: Reader, cursor?: number) =>
   jsonPage(db, selectEntries, {cursor});

@@ -1,31 +1,36 @@
-import {ApiError, LIMITS, type Person} from '@running-q/contract';
+import {ApiError, LIMITS} from '@running-q/contract';
 import type {CaseStatus, ReportCase} from '@running-q/contract/admin';
 import type {Viewer} from '../accounts/sessions';
+import {imagePath} from '../questions/lists';
 import type {Reader} from '../store/connection';
 import {asBoolean, asId, asPerson} from '../store/fragments';
-import {keyset, PAGE_LIMIT, toPage} from '../store/page';
-import {parseJson, sql, type Json} from '../store/sql';
+import {jsonPage, list} from '../store/page';
+import {sql} from '../store/sql';
 import type {Tx} from '../store/store';
 import {audit} from './audit';
-import {stateOf, type Target} from './targets';
+import {
+  TARGET_HIDDEN_REASON,
+  TARGET_JOINS,
+  TARGET_TEXT,
+  type Target,
+} from './targets';
 
-type StoredCase = Target & {
-  caseId: number;
-  author: Json<Person>;
-  reportCount: number;
-  reports: Json<ReportCase['reports']>;
-};
+const NEWEST_REPORTS = `
+  SELECT json_group_array(json_object(
+    'id', ${asId('newest.id')}, 'reporter', ${asPerson('u')}, 'reason', newest.reason, 'note', newest.note,
+    'reportedText', newest.reported_text, 'isCloseRequest', ${asBoolean('newest.reporter_id = c.author_id')},
+    'createdAt', newest.created_at))
+  FROM (SELECT * FROM reports WHERE case_id = c.id ORDER BY id DESC LIMIT ${LIMITS.pageSize}) newest
+  CROSS JOIN users u ON u.id = newest.reporter_id`;
 
-const selectCases = (range: string) => sql<StoredCase>`
-  SELECT c.id AS caseId, c.target_type AS type, c.target_id AS id, ${asPerson('author')} AS author,
-    (SELECT count(*) FROM reports WHERE case_id = c.id) AS reportCount,
-    (SELECT json_group_array(json_object(
-        'id', ${asId('r.id')}, 'reporter', ${asPerson('u')}, 'reason', r.reason, 'note', r.note, 'reportedText', r.reported_text,
-        'isCloseRequest', ${asBoolean('r.reporter_id = c.author_id')}, 'createdAt', r.created_at) ORDER BY r.id DESC)
-      FROM (SELECT * FROM reports WHERE case_id = c.id ORDER BY id DESC LIMIT ${String(LIMITS.pageSize)}) r
-      CROSS JOIN users u ON u.id = r.reporter_id) AS reports
-  FROM report_cases c CROSS JOIN users author ON author.id = c.author_id
-  WHERE c.status = @status AND ${range} ${PAGE_LIMIT}`;
+const selectCases = (range: string) => list<ReportCase>`
+  SELECT c.id, json_object(
+    'id', ${asId('c.id')}, 'targetType', c.target_type, 'targetId', ${asId('c.target_id')}, 'status', c.status,
+    'author', ${asPerson('author')}, 'currentText', ${TARGET_TEXT}, 'hiddenReason', ${TARGET_HIDDEN_REASON},
+    'imageUrl', '/admin' || ${imagePath('image')},
+    'reportCount', (SELECT count(*) FROM reports WHERE case_id = c.id), 'reports', (${NEWEST_REPORTS}))
+  FROM report_cases c CROSS JOIN users author ON author.id = c.author_id ${TARGET_JOINS}
+  WHERE c.status = @status AND ${range}`;
 
 const SELECT_CASES = {
   open: selectCases('c.id > @after ORDER BY c.id'),
@@ -35,26 +40,7 @@ const SELECT_CASES = {
 export const listCases = (
   db: Reader,
   {status = 'open', cursor}: {status?: CaseStatus; cursor?: number},
-) =>
-  toPage(
-    db.all(SELECT_CASES[status], keyset({status, cursor})),
-    stored => stored.caseId,
-    (stored): ReportCase => {
-      const {text, hiddenReason, imageKey} = stateOf(db, stored);
-      return {
-        id: String(stored.caseId),
-        targetType: stored.type,
-        targetId: String(stored.id),
-        status,
-        author: parseJson(stored.author),
-        currentText: text,
-        imageUrl: imageKey ? `/admin/questions/${stored.id}/image` : null,
-        hiddenReason,
-        reportCount: stored.reportCount,
-        reports: parseJson(stored.reports),
-      };
-    },
-  );
+) => jsonPage(db, SELECT_CASES[status], {status, cursor});
 
 const markResolved = sql`UPDATE report_cases SET status = 'resolved' WHERE target_type = @type AND target_id = @id`;
 

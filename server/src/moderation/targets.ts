@@ -14,32 +14,42 @@ type TargetState = {
   authorId: number;
   text: string;
   hiddenReason: string | null;
-  imageKey?: string | null;
+  imageKey: string | null;
 };
 
 const paragraphs = (...texts: string[]) =>
   `concat_ws(char(10, 10), ${texts.map(text => `nullif(${text}, '')`).join()})`;
 
-const SELECT_STATE = {
-  question: sql<TargetState>`
-    SELECT author_id AS authorId, ${paragraphs('title', 'body')} AS text,
-           hidden_reason AS hiddenReason, image_key AS imageKey
-    FROM questions WHERE id = @id`,
+/** Joins a case c to its target. Only the tables of its type find a row. */
+export const TARGET_JOINS = `
+  LEFT JOIN questions q ON c.target_type = 'question' AND q.id = c.target_id
+  LEFT JOIN answers a ON c.target_type = 'answer' AND a.id = c.target_id
+  LEFT JOIN follow_ups f ON f.answer_id = a.id
+  LEFT JOIN profiles p ON c.target_type = 'user' AND p.user_id = c.target_id
+  LEFT JOIN users member ON member.id = p.user_id
+  LEFT JOIN profiles shown ON shown.user_id = p.user_id AND shown.runner_profile ->> 'isPublic'`;
 
-  answer: sql<TargetState>`
-    SELECT a.answerer_id AS authorId, a.hidden_reason AS hiddenReason,
-           ${paragraphs('a.body', "'Follow-up: ' || f.question_text", "'Reply: ' || f.reply_text")} AS text
-    FROM answers a LEFT JOIN follow_ups f ON f.answer_id = a.id WHERE a.id = @id`,
+export const TARGET_TEXT = paragraphs(
+  'q.title',
+  'q.body',
+  'a.body',
+  "'Follow-up: ' || f.question_text",
+  "'Reply: ' || f.reply_text",
+  'member.nickname',
+  'p.self_intro',
+  "shown.runner_profile ->> 'goals'",
+  "shown.runner_profile ->> 'favoriteShoes'",
+);
 
-  user: sql<TargetState>`
-    SELECT u.id AS authorId, NULL AS hiddenReason,
-           ${paragraphs('u.nickname', 'p.self_intro', "shown.runner_profile ->> 'goals'", "shown.runner_profile ->> 'favoriteShoes'")} AS text
-    FROM users u
-    JOIN profiles p ON p.user_id = u.id
-    LEFT JOIN profiles shown ON shown.user_id = u.id AND shown.runner_profile ->> 'isPublic'
-    WHERE u.id = @id`,
-};
+export const TARGET_HIDDEN_REASON =
+  'coalesce(q.hidden_reason, a.hidden_reason)';
+
+const selectState = sql<TargetState>`
+  SELECT coalesce(q.author_id, a.answerer_id, p.user_id) AS authorId, ${TARGET_TEXT} AS text,
+         ${TARGET_HIDDEN_REASON} AS hiddenReason, q.image_key AS imageKey
+  FROM (SELECT @type AS target_type, @id AS target_id) c ${TARGET_JOINS}
+  WHERE authorId NOTNULL`;
 
 /** The target as it is now, whoever may see it. */
 export const stateOf = (db: Reader, target: Target) =>
-  found(db.get(SELECT_STATE[target.type], target));
+  found(db.get(selectState, target));

@@ -3,7 +3,7 @@ import type {Viewer} from '../accounts/sessions';
 import {muteEventsFrom} from '../push/notifications';
 import type {Reader} from '../store/connection';
 import {asPerson} from '../store/fragments';
-import {jsonPage, PAGE_LIMIT, type Keyed} from '../store/page';
+import {jsonPage, list} from '../store/page';
 import {found, sql} from '../store/sql';
 import type {Tx} from '../store/store';
 
@@ -28,11 +28,11 @@ export const unblock = (tx: Tx, viewer: Viewer, userId: number) => {
   tx.run(deleteBlock, {viewer: viewer.id, userId});
 };
 
-const selectBlocked = sql<Keyed<Person>>`
+const selectBlocked = list<Person>`
   SELECT b.id, ${asPerson('u')}
   FROM blocks b CROSS JOIN users u ON u.id = b.blocked_id
   WHERE b.blocker_id = @viewer AND b.id < @before
-  ORDER BY b.id DESC ${PAGE_LIMIT}`;
+  ORDER BY b.id DESC`;
 
 export const listBlocked = (db: Reader, viewer: Viewer, cursor?: number) =>
   jsonPage(db, selectBlocked, {viewer: viewer.id, cursor});

@@ -2,7 +2,7 @@ import {ApiError, type Person} from '@running-q/contract';
 import type {Viewer} from '../accounts/sessions';
 import type {Reader} from '../store/connection';
 import {asPerson} from '../store/fragments';
-import {jsonPage, PAGE_LIMIT, type Keyed} from '../store/page';
+import {jsonPage, list} from '../store/page';
 import {sql} from '../store/sql';
 import type {Tx} from '../store/store';
 import {notBlocked} from '../visibility';
@@ -28,11 +28,11 @@ export const unfollow = (tx: Tx, viewer: Viewer, userId: number) => {
 type Side = 'follower_id' | 'followee_id';
 
 const listing = (given: Side, listed: Side) => {
-  const selectPeople = sql<Keyed<Person>>`
+  const selectPeople = list<Person>`
     SELECT f.id, ${asPerson('u')}
     FROM follows f CROSS JOIN users u ON u.id = f.${listed}
     WHERE f.${given} = @userId AND f.id < @before AND ${notBlocked('u.id')}
-    ORDER BY f.id DESC ${PAGE_LIMIT}`;
+    ORDER BY f.id DESC`;
 
   return (db: Reader, viewer: Viewer, userId: number, cursor?: number) => {
     requireVisibleUser(db, viewer, userId);

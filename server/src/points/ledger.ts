@@ -7,7 +7,7 @@ import type {
 import type {Viewer} from '../accounts/sessions';
 import type {Reader} from '../store/connection';
 import {asId} from '../store/fragments';
-import {jsonPage, PAGE_LIMIT, type Keyed} from '../store/page';
+import {jsonPage, list} from '../store/page';
 import {found, parseJson, sql} from '../store/sql';
 import type {Tx} from '../store/store';
 import {DAY, isoTime} from '../time';
@@ -30,13 +30,13 @@ export const payPoints = (
 
 const selectTotal = sql<number>`SELECT points FROM users WHERE id = @userId AND deleted_at ISNULL`;
 
-const selectEntries = sql<Keyed<PointEntry>>`
+const selectEntries = list<PointEntry>`
   SELECT e.id, json_object(
     'id', ${asId('e.id')}, 'amount', e.amount, 'reason', e.reason, 'questionId', ${asId('q.id')},
     'questionTitle', iif(${QUESTION_VISIBLE}, q.title), 'createdAt', e.created_at)
   FROM point_entries e CROSS JOIN questions q ON q.id = e.question_id
   WHERE e.user_id = @userId AND e.id < @before
-  ORDER BY e.id DESC ${PAGE_LIMIT}`;
+  ORDER BY e.id DESC`;
 
 export const readHistory = (
   db: Reader,

@@ -1,7 +1,7 @@
 import type {ChoosingPair} from '@running-q/contract/admin';
 import type {Reader} from '../store/connection';
 import {asId, asPerson} from '../store/fragments';
-import {jsonPage, PAGE_LIMIT, type Keyed} from '../store/page';
+import {jsonPage, list} from '../store/page';
 import {sql} from '../store/sql';
 import type {Tx} from '../store/store';
 
@@ -17,7 +17,7 @@ const upsertPair = sql`
 export const countChoice = (tx: Tx, askerId: number, answererId: number) =>
   tx.run(upsertPair, {askerId, answererId, now: tx.now});
 
-const selectFrequent = sql<Keyed<ChoosingPair>>`
+const selectFrequent = list<ChoosingPair>`
   SELECT p.standing, json_object(
     'id', ${asId('p.id')}, 'first', ${asPerson('one')}, 'second', ${asPerson('other')},
     'firstChoseSecond', p.first_chose_second, 'secondChoseFirst', p.second_chose_first, 'lastChosenAt', p.last_chosen_at)
@@ -25,7 +25,7 @@ const selectFrequent = sql<Keyed<ChoosingPair>>`
   CROSS JOIN users one ON one.id = p.first_id
   CROSS JOIN users other ON other.id = p.second_id
   WHERE p.choices >= 3 AND p.standing < @before
-  ORDER BY p.standing DESC ${PAGE_LIMIT}`;
+  ORDER BY p.standing DESC`;
 
 export const listFrequentPairs = (db: Reader, cursor?: number) =>
   jsonPage(db, selectFrequent, {cursor});

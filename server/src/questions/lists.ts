@@ -3,21 +3,22 @@ import type {Viewer} from '../accounts/sessions';
 import {requireVisibleUser} from '../people/profiles';
 import type {Reader} from '../store/connection';
 import {asId, asPerson} from '../store/fragments';
-import {EMPTY_PAGE, jsonPage, PAGE_LIMIT, type Keyed} from '../store/page';
-import {sql, type Sql} from '../store/sql';
+import {EMPTY_PAGE, jsonPage, list, PAGE_LIMIT, type List} from '../store/page';
 import {notBlocked, QUESTION_LISTED, QUESTION_VISIBLE} from '../visibility';
 
-/** From questions q and their authors u. */
-export const QUESTION_ROW_JSON = `json_object(
-  'id', ${asId('q.id')}, 'author', ${asPerson('u')}, 'category', q.category, 'title', q.title, 'excerpt', q.excerpt,
-  'thumbnailUrl', iif(q.image_key NOTNULL, '/questions/' || q.id || '/thumbnail'),
-  'status', q.status, 'answerCount', q.answer_count, 'createdAt', q.created_at)`;
+export const imagePath = (size: 'image' | 'thumbnail') =>
+  `iif(q.image_key NOTNULL, '/questions/' || q.id || '/${size}')`;
 
-const selectRows = (condition: string) => sql<Keyed<QuestionRow>>`
-  SELECT q.id, ${QUESTION_ROW_JSON}
+/** The arguments of json_object for a question q and its author u. */
+export const QUESTION_ROW_FIELDS = `
+  'id', ${asId('q.id')}, 'author', ${asPerson('u')}, 'category', q.category, 'title', q.title, 'excerpt', q.excerpt,
+  'thumbnailUrl', ${imagePath('thumbnail')}, 'status', q.status, 'answerCount', q.answer_count, 'createdAt', q.created_at`;
+
+const selectRows = (condition: string) => list<QuestionRow>`
+  SELECT q.id, json_object(${QUESTION_ROW_FIELDS})
   FROM questions q CROSS JOIN users u ON u.id = q.author_id
   WHERE ${condition}
-  ORDER BY q.id DESC ${PAGE_LIMIT}`;
+  ORDER BY q.id DESC`;
 
 /** One statement with the category filter and one without, so that each has its own index. */
 const feed = (condition: (inCategory: string) => string) => ({
@@ -25,24 +26,35 @@ const feed = (condition: (inCategory: string) => string) => ({
   oneCategory: selectRows(condition('AND category = @category')),
 });
 
+/**
+ * Merges the followees' questions, newest first. A recursive query's queue is ordered, so it starts with
+ * each one's newest, and a question that leaves it is replaced by the same followee's next.
+ */
+const followedIds = (inCategory: string) => {
+  const newestBefore = (id: string) =>
+    `(SELECT max(question_id) FROM participations WHERE user_id = followee_id AND question_id < ${id} ${inCategory})`;
+  return `
+    WITH RECURSIVE merged AS NOT MATERIALIZED (
+      SELECT followee_id, ${newestBefore('@before')} AS id
+      FROM follows WHERE follower_id = @viewer AND ${notBlocked('followee_id')}
+      UNION ALL
+      SELECT followee_id, ${newestBefore('merged.id')} FROM merged WHERE id NOTNULL
+      ORDER BY id DESC)
+    SELECT DISTINCT q.id FROM merged CROSS JOIN questions q ON q.id = merged.id
+    WHERE ${QUESTION_LISTED} AND NOT EXISTS (
+      SELECT 1 FROM answers WHERE question_id = q.id AND answerer_id = followee_id AND hidden_reason NOTNULL)
+    ${PAGE_LIMIT}`;
+};
+
 const FEEDS: Record<
   Segment,
-  Record<'everything' | 'oneCategory', Sql<Keyed<QuestionRow>>>
+  Record<'everything' | 'oneCategory', List<QuestionRow>>
 > = {
   all: feed(
     inCategory => `q.id < @before ${inCategory} AND ${QUESTION_LISTED}`,
   ),
 
-  following: feed(
-    inCategory => `q.id IN (
-      SELECT DISTINCT p.question_id
-      FROM follows f CROSS JOIN participations p ON p.user_id = f.followee_id
-      WHERE f.follower_id = @viewer AND ${notBlocked('f.followee_id')} AND p.question_id < @before ${inCategory}
-        AND (SELECT ${QUESTION_LISTED} FROM questions q WHERE q.id = p.question_id)
-        AND NOT EXISTS (
-          SELECT 1 FROM answers WHERE question_id = p.question_id AND answerer_id = p.user_id AND hidden_reason NOTNULL)
-      ORDER BY p.question_id DESC ${PAGE_LIMIT})`,
-  ),
+  following: feed(inCategory => `q.id IN (${followedIds(inCategory)})`),
 
   needs_answers: feed(
     inCategory => `q.id < @before ${inCategory} AND q.status = 'open' AND ${QUESTION_LISTED} AND u.deleted_at ISNULL

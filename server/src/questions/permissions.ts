@@ -79,7 +79,7 @@ export const refusalTo = {
       unlessActive(thread),
       unlessAsker(thread),
       unlessLive(thread),
-      answer.followUp !== null && 'followup_exists',
+      answer.followedUp === 1 && 'followup_exists',
       answer.answererLeft === 1 && 'answerer_withdrawn',
     ),
 
@@ -87,7 +87,7 @@ export const refusalTo = {
     first(
       unlessActive(thread),
       unlessAnswerer(thread, answer),
-      answer.followUp === null && 'not_found',
+      answer.followedUp === 0 && 'not_found',
       answer.replied === 1 && 'already_replied',
     ),
 };

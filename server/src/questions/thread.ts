@@ -1,89 +1,62 @@
-import type {
-  Category,
-  FollowUp,
-  Person,
-  QuestionStatus,
-  Rank,
-} from '@running-q/contract';
+import type {QuestionStatus, Rank} from '@running-q/contract';
 import type {Viewer} from '../accounts/sessions';
 import type {Reader} from '../store/connection';
-import {asId, asPerson} from '../store/fragments';
-import {found, sql, type Flag, type Json} from '../store/sql';
+import {found, parseJson, sql, type Flag, type Json} from '../store/sql';
 import {ANSWER_VISIBLE, QUESTION_VISIBLE} from '../visibility';
 
 export type StoredQuestion = {
   id: number;
   authorId: number;
-  author: Json<Person>;
-  category: Category;
   status: QuestionStatus;
-  title: string;
-  excerpt: string;
-  body: string;
-  hasImage: Flag;
   bestAnswerId: number | null;
-  createdAt: string;
-  completedAt: string | null;
-  hiddenReason: string | null;
 };
 
 export type StoredAnswer = {
   id: number;
   answererId: number;
-  answerer: Json<Person>;
   answererLeft: Flag;
-  slot: number;
   rankAtSubmit: Rank;
   good: Flag;
-  body: string;
-  createdAt: string;
   editedAt: string | null;
-  followUp: Json<FollowUp> | null;
+  followedUp: Flag;
   replied: Flag;
   removed: Flag;
   visible: Flag;
 };
 
-/** A question that the viewer may see, with every answer that holds a slot, visible or not. */
+/** What the rules need to know of a question that the viewer may see, and of its answers, visible or not. */
 export type Thread = {
   viewer: Viewer;
   question: StoredQuestion;
   answers: StoredAnswer[];
 };
 
-const selectQuestion = sql<StoredQuestion>`
-  SELECT q.id, q.author_id AS authorId, ${asPerson('u')} AS author, q.category, q.status, q.title, q.excerpt, q.body,
-         q.image_key NOTNULL AS hasImage, q.best_answer_id AS bestAnswerId, q.created_at AS createdAt,
-         q.completed_at AS completedAt, q.hidden_reason AS hiddenReason
-  FROM questions q JOIN users u ON u.id = q.author_id
-  WHERE q.id = @questionId AND ${QUESTION_VISIBLE}`;
-
-export const FOLLOW_UP_JSON = `json_object(
-  'id', ${asId('f.id')}, 'answerId', ${asId('f.answer_id')}, 'questionText', f.question_text,
-  'replyText', f.reply_text, 'createdAt', f.created_at, 'repliedAt', f.replied_at)`;
-
-const selectAnswers = sql<StoredAnswer>`
-  SELECT a.id, a.answerer_id AS answererId, ${asPerson('u')} AS answerer, u.deleted_at NOTNULL AS answererLeft,
-         a.slot, a.rank_at_submit AS rankAtSubmit, a.good, a.body, a.created_at AS createdAt, a.edited_at AS editedAt,
-         iif(f.id NOTNULL, ${FOLLOW_UP_JSON}) AS followUp, f.replied_at NOTNULL AS replied,
-         a.hidden_reason NOTNULL AS removed, ${ANSWER_VISIBLE} AS visible
-  FROM answers a
+/** Answers a, with their authors u and any follow-ups f. */
+export const ANSWERS_IN_FULL = `answers a
   JOIN users u ON u.id = a.answerer_id
-  LEFT JOIN follow_ups f ON f.answer_id = a.id
-  WHERE a.question_id = @questionId
-  ORDER BY a.slot`;
+  LEFT JOIN follow_ups f ON f.answer_id = a.id`;
+
+const selectThread = sql<Json<Omit<Thread, 'viewer'>>>`
+  SELECT json_object(
+    'question', json_object('id', q.id, 'authorId', q.author_id, 'status', q.status, 'bestAnswerId', q.best_answer_id),
+    'answers', (
+      SELECT json_group_array(json_object(
+        'id', a.id, 'answererId', a.answerer_id, 'answererLeft', u.deleted_at NOTNULL, 'rankAtSubmit', a.rank_at_submit,
+        'good', a.good, 'editedAt', a.edited_at, 'followedUp', f.id NOTNULL, 'replied', f.replied_at NOTNULL,
+        'removed', a.hidden_reason NOTNULL, 'visible', ${ANSWER_VISIBLE}))
+      FROM ${ANSWERS_IN_FULL} WHERE a.question_id = q.id))
+  FROM questions q
+  WHERE q.id = @questionId AND ${QUESTION_VISIBLE}`;
 
 export const loadThread = (
   db: Reader,
   viewer: Viewer,
   questionId: number,
 ): Thread => {
-  const params = {viewer: viewer.id, questionId};
-  return {
-    viewer,
-    question: found(db.get(selectQuestion, params)),
-    answers: db.all(selectAnswers, params),
-  };
+  const {question, answers} = parseJson(
+    found(db.value(selectThread, {viewer: viewer.id, questionId})),
+  );
+  return {viewer, question, answers: answers.sort((a, b) => a.id - b.id)};
 };
 
 export const visibleAnswer = ({answers}: Thread, answerId: number) =>

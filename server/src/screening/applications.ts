@@ -8,7 +8,7 @@ import {keyedHash} from '../accounts/keyedHash';
 import type {Viewer} from '../accounts/sessions';
 import type {Reader} from '../store/connection';
 import {asBoolean, asId} from '../store/fragments';
-import {jsonPage, PAGE_LIMIT, type Keyed} from '../store/page';
+import {jsonPage, list} from '../store/page';
 import {found, sql, type Json} from '../store/sql';
 import type {Tx} from '../store/store';
 import {discardPhoto} from './standing';
@@ -25,10 +25,10 @@ const selectApplication = sql<Json<Application>>`
 export const viewApplication = (db: Reader, applicationId: number) =>
   found(db.value(selectApplication, {applicationId}));
 
-const selectByApplicant = sql<Keyed<Application>>`
+const selectByApplicant = list<Application>`
   SELECT p.id, json_object(${APPLICATION_FIELDS}) FROM applications p
   WHERE p.user_id = @userId AND p.id < @before
-  ORDER BY p.id DESC ${PAGE_LIMIT}`;
+  ORDER BY p.id DESC`;
 
 export const listApplicationsOf = (
   db: Reader,

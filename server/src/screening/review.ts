@@ -6,17 +6,17 @@ import type {
 import type {Viewer} from '../accounts/sessions';
 import type {Reader} from '../store/connection';
 import {asPerson} from '../store/fragments';
-import {jsonPage, PAGE_LIMIT, type Keyed} from '../store/page';
-import {found, parseJson, sql} from '../store/sql';
+import {jsonPage, list} from '../store/page';
+import {found, parseJson} from '../store/sql';
 import {grade, suggestRank} from './ageGrade';
 import {APPLICATION_FIELDS, listApplicationsOf} from './applications';
 import {refusalToDecide, standingOf} from './standing';
 
-const selectQueued = (condition: string) => sql<Keyed<QueuedApplication>>`
+const selectQueued = (condition: string) => list<QueuedApplication>`
   SELECT p.id, json_object(${APPLICATION_FIELDS}, 'applicant', ${asPerson('u')})
   FROM applications p CROSS JOIN users u ON u.id = p.user_id
   WHERE ${condition}
-  ORDER BY p.id ${PAGE_LIMIT}`;
+  ORDER BY p.id`;
 
 const selectAll = selectQueued('p.id > @after');
 const selectByStatus = selectQueued('p.id > @after AND p.status = @status');
@@ -33,8 +33,9 @@ export const reviewApplication = (
   applicationId: number,
 ): ApplicationReview => {
   const standing = standingOf(db, applicationId);
-  const [, json] = found(db.tuples(selectOne, {applicationId})[0]);
-  const application = parseJson(json);
+  const application = found(
+    parseJson(jsonPage(db, selectOne, {applicationId})).items[0],
+  );
   const achievements = application.achievements.map(grade);
   const mayDecide = !refusalToDecide(admin, standing);
   return {

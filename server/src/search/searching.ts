@@ -9,10 +9,9 @@ import type {Member, MembersQuery} from '@running-q/contract/admin';
 import type {Viewer} from '../accounts/sessions';
 import {MEMBER_JSON} from '../moderation/members';
 import {PROFILE_JSON} from '../people/profiles';
-import {QUESTION_ROW_JSON} from '../questions/lists';
+import {QUESTION_ROW_FIELDS} from '../questions/lists';
 import type {Reader} from '../store/connection';
-import {EMPTY_PAGE, jsonPage, PAGE_LIMIT, type Keyed} from '../store/page';
-import {sql} from '../store/sql';
+import {EMPTY_PAGE, jsonPage, list} from '../store/page';
 import {notBlocked, QUESTION_LISTED} from '../visibility';
 import type {Group} from './indexing';
 import {toMatch, wordsOf} from './tokens';
@@ -28,26 +27,23 @@ const searchWords = (typed: string) => {
 };
 
 // Numbers are bound as REAL, and FTS5 seeks only to an INTEGER rowid.
-const MATCHES_BEFORE_CURSOR =
-  's.tokens MATCH @match AND s.rowid < CAST(@before AS INTEGER)';
+const BEFORE = 'CAST(@before AS INTEGER)';
 
-const selectQuestions = sql<Keyed<QuestionRow>>`
-  SELECT q.id, ${QUESTION_ROW_JSON}
+const selectQuestions = list<QuestionRow>`
+  SELECT q.id, json_object(${QUESTION_ROW_FIELDS})
   FROM question_search s
   CROSS JOIN questions q ON q.id = s.rowid
   CROSS JOIN users u ON u.id = q.author_id
-  WHERE ${MATCHES_BEFORE_CURSOR} AND ${QUESTION_LISTED}
-  ORDER BY s.rowid DESC ${PAGE_LIMIT}`;
+  WHERE s.tokens MATCH @match AND s.rowid < ${BEFORE} AND ${QUESTION_LISTED}
+  ORDER BY s.rowid DESC`;
 
-const selectPeople = <Item>(json: string, condition: string) => sql<
-  Keyed<Item>
->`
+const selectPeople = <Item>(json: string, condition: string) => list<Item>`
   SELECT u.id, ${json}
   FROM people_search s
   CROSS JOIN users u ON u.id = s.rowid
   CROSS JOIN profiles p ON p.user_id = u.id
-  WHERE ${MATCHES_BEFORE_CURSOR} AND ${condition}
-  ORDER BY s.rowid DESC ${PAGE_LIMIT}`;
+  WHERE s.tokens MATCH @match AND s.rowid < ${BEFORE} AND ${condition}
+  ORDER BY s.rowid DESC`;
 
 const selectAnswerers = selectPeople<Profile>(PROFILE_JSON, notBlocked('u.id'));
 const selectMembers = selectPeople<Member>(MEMBER_JSON, 'TRUE');

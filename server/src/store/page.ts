@@ -1,46 +1,56 @@
 import {LIMITS, type Page} from '@running-q/contract';
 import type {Reader} from './connection';
-import type {Json, Sql} from './sql';
+import {found, parseJson, sql, type Json, type Sql} from './sql';
 
 /** One row more than a page tells whether another page follows. */
 export const PAGE_LIMIT = `LIMIT ${LIMITS.pageSize + 1}`;
 
 export const EMPTY_PAGE: Page<never> = {items: [], nextCursor: null};
 
-/** A list's row: the key that orders it, and the item. */
-export type Keyed<Item> = [key: number, item: Json<Item>];
-
 type PageParams = {cursor?: number} & Record<string, unknown>;
 
 /** A newest-first statement continues `@before` a key; an oldest-first one, `@after` it. */
 export const keyset = (params: PageParams) => ({
-  ...params,
   before: params.cursor ?? Number.MAX_SAFE_INTEGER,
   after: params.cursor ?? 0,
+  ...params,
 });
+
+const cursorAfter = (keys: number[]) =>
+  keys.length > LIMITS.pageSize ? String(keys[LIMITS.pageSize - 1]) : null;
 
 export const toPage = <Row, Item>(
   rows: Row[],
   keyOf: (row: Row) => number,
   itemOf: (row: Row) => Item,
-): Page<Item> => {
-  const shown = rows.slice(0, LIMITS.pageSize);
-  const last = rows.length > shown.length ? shown.at(-1) : undefined;
-  return {
-    items: shown.map(itemOf),
-    nextCursor: last ? String(keyOf(last)) : null,
-  };
+): Page<Item> => ({
+  items: rows.slice(0, LIMITS.pageSize).map(itemOf),
+  nextCursor: cursorAfter(rows.map(keyOf)),
+});
+
+export type List<Item> = Sql<{keys: Json<number[]>; lines: Buffer}> & {
+  readonly item?: Item;
 };
+
+/** Declares a list, from a SELECT of each row's key and JSON in the order shown. SQLite joins the rows, one to a line. */
+export const list = <Item>(
+  parts: TemplateStringsArray,
+  ...fragments: string[]
+): List<Item> => sql`
+  WITH page (key, item) AS (${String.raw(parts, ...fragments)} ${PAGE_LIMIT})
+  SELECT json_group_array(key) AS keys, CAST(coalesce(group_concat(item, char(10) || ','), '') AS BLOB) AS lines
+  FROM page`;
 
 export const jsonPage = <Item>(
   db: Reader,
-  statement: Sql<Keyed<Item>>,
+  statement: List<Item>,
   params: PageParams,
 ): Json<Page<Item>> => {
-  const {items, nextCursor} = toPage(
-    db.tuples(statement, keyset(params)),
-    ([key]) => key,
-    ([, item]) => item,
-  );
-  return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  const {keys, lines} = found(db.get(statement, keyset(params)));
+  const nextCursor = cursorAfter(parseJson(keys));
+  return Buffer.concat([
+    Buffer.from('{"items":['),
+    nextCursor ? lines.subarray(0, lines.lastIndexOf('\n')) : lines,
+    Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`),
+  ]);
 };

@@ -3,10 +3,10 @@ import {ApiError} from '@running-q/contract';
 /** SQLite's booleans. */
 export type Flag = 0 | 1;
 
-/** A value already written as JSON. Lists are built in SQL and sent without being parsed. */
-export type Json<Value> = string & {readonly holds?: Value};
+/** A value already written as JSON. SQL builds it, and as bytes it is sent without even being decoded. */
+export type Json<Value> = (string | Buffer) & {readonly holds?: Value};
 export const parseJson = <Value>(json: Json<Value>) =>
-  JSON.parse(json) as Value;
+  JSON.parse(json.toString()) as Value;
 
 export type Sql<Row = never> = {readonly text: string; readonly row?: Row};
 
