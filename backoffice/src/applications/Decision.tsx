@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {call} from '../api/client';
 import Alert from '../components/Alert';
 import Moment from '../components/Moment';
+import Section from '../components/Section';
 import Action from '../forms/Action';
 import ReasonField from '../forms/ReasonField';
 import ApprovalForm from './ApprovalForm';
@@ -27,7 +28,7 @@ const Decision = ({review, onDecided}: Props) => {
 
   if (status !== 'pending') {
     return (
-      <section className="decision card stack" aria-label="Decision">
+      <Section title="Decision">
         {cameTooLate && (
           <Alert>
             This application had already been decided. That decision stands.
@@ -39,7 +40,7 @@ const Decision = ({review, onDecided}: Props) => {
             They may apply again from <Moment at={reapplyAt} />.
           </p>
         )}
-      </section>
+      </Section>
     );
   }
 

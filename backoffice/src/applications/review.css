@@ -1,6 +1,6 @@
 .review {
   display: grid;
-  flex: 1;
+
   grid-template-columns: minmax(0, 1fr);
   align-content: start;
   align-items: start;
@@ -14,8 +14,6 @@
 }
 
 .decision {
-  box-shadow: var(--shadow-raised);
-
   &.row,
   .approval {
     align-items: start;
@@ -73,10 +71,6 @@
 
 /* With room enough, the photo and the decision stay in view beside a long list of races. */
 @media (width >= 72rem) and (height >= 36rem) {
-  html:has(.decision) {
-    scroll-padding-bottom: 8rem;
-  }
-
   .review {
     grid-template-columns: minmax(0, 6fr) minmax(0, 5fr);
 
@@ -84,10 +78,17 @@
       position: sticky;
       top: 10px;
     }
+
+    a {
+      scroll-margin-bottom: 8rem;
+    }
   }
 
   .decision {
     position: sticky;
-    bottom: 10px;
+    bottom: 0;
+    margin-block: auto -10px;
+    border-radius: var(--radius-card) var(--radius-card) 0 0;
+    box-shadow: var(--shadow-raised);
   }
 }

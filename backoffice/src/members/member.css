@@ -1,7 +1,12 @@
 .figures {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(7rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(6rem, 1fr));
   gap: 12px;
+
+  > div {
+    display: grid;
+    align-content: space-between;
+  }
 
   dd {
     font-size: var(--type-title);

@@ -14,7 +14,12 @@ const CaseCard = ({reportCase}: {reportCase: ReportCase}) => {
   return (
     <Section
       title={targetName(reportCase)}
-      aside={<PersonLink person={author} />}>
+      aside={
+        <p>
+          {targetType === 'user' ? 'Profile of' : 'Written by'}{' '}
+          <PersonLink person={author} />
+        </p>
+      }>
       <div className="case">
         <div className="stack">
           <blockquote tabIndex={0}>{currentText}</blockquote>

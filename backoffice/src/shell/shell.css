@@ -104,3 +104,18 @@
     display: flex;
   }
 }
+
+@media (width < 28rem) {
+  .sidebar {
+    font-size: var(--type-small);
+
+    nav {
+      justify-content: space-between;
+      gap: 0;
+    }
+
+    a {
+      padding: 0 6px;
+    }
+  }
+}

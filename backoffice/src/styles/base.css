@@ -23,6 +23,7 @@ body {
     var(--type-body) / 1.45 Barlow,
     system-ui,
     sans-serif;
+  word-spacing: 0.06em;
   overflow-wrap: anywhere;
   accent-color: var(--navy);
 

@@ -17,6 +17,7 @@
 
   &.end {
     justify-content: end;
+    margin-top: 8px;
   }
 }
 

@@ -52,7 +52,11 @@ th {
 td .person {
   width: max-content;
   min-width: 9rem;
-  max-width: 24cqw;
+  max-width: 27cqw;
+}
+
+td .medal {
+  margin-block: -2px;
 }
 
 td .tag + .tag {
@@ -124,6 +128,7 @@ tbody tr {
 
     .person {
       width: auto;
+      min-width: 0;
       max-width: none;
     }
   }
