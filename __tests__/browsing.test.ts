@@ -1,6 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {FlashList} from '@shopify/flash-list';
 import {device} from '../preview/standIns/device';
+import {SAMPLE_QUESTION} from '../server/testing/runner';
 import {community, setUpPhone} from './support/phone';
 import {
   field,
@@ -73,6 +74,13 @@ describe('Ask', () => {
     await see('Your question needs at least 20 characters.');
     await see(/not medical advice/);
     expect(await field('Your question')).toHaveDisplayValue('Too short');
+  });
+
+  test('points out a missing category, which may have scrolled out of sight', async () => {
+    await fillQuestion({...SAMPLE_QUESTION, category: ''});
+    await tap('Post question');
+
+    expect(await see('Please check the marked fields.')).toBeOnTheScreen();
   });
 
   test('refuses a photo over 5 MB, and says nothing when the picker is cancelled', async () => {

@@ -55,6 +55,8 @@ export const fontSizes = {
 /** The least height and width of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
 
+export const HEADER_HEIGHT = 52;
+
 export const tabBar = {height: 60, side: 10, lift: 15, activeCircle: 40};
 
 export const raised = Platform.select<ViewStyle>({

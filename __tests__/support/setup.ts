@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup';
+import {timeoutManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
 import {WebSocket} from 'ws';
 import {PhoneFormData} from '../../preview/standIns/formData';
@@ -15,6 +16,23 @@ jest.mock(
 );
 
 Object.assign(globalThis, {WebSocket, FormData: PhoneFormData});
+
+// Node parses JSON outside Jest's sandbox, into objects that React Query would not take for plain ones.
+const nodeFetch = fetch;
+globalThis.fetch = async (...request) => {
+  const response = await nodeFetch(...request);
+  return Object.assign(response, {
+    json: async () => JSON.parse(await response.text()),
+  });
+};
+
+// A killed app's cache leaves day-long timers behind, which must not keep Jest alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
+  setInterval: (callback, ms) => setInterval(callback, ms).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 configure({asyncUtilTimeout: 15_000});
 

@@ -62,3 +62,8 @@ textarea {
     transform: translateY(-120%);
   }
 }
+
+input,
+textarea {
+  outline: none;
+}

@@ -4,12 +4,15 @@ import type {
   ImageLoadEvent,
   ImageProps,
   ImageURISource,
+  ScrollViewProps,
   SwitchProps,
   TextInputProps,
   TextProps,
 } from 'react-native';
 import {
+  Animated as WebAnimated,
   Image as WebImage,
+  ScrollView as WebScrollView,
   StyleSheet,
   Switch as WebSwitch,
   Text as WebText,
@@ -58,6 +61,17 @@ export const Switch = (props: SwitchProps) => (
     <WebSwitch {...props} {...{activeThumbColor: props.thumbColor}} />
   </div>
 );
+
+/** On a phone, a scroll view takes a hardware keyboard's focus by itself. */
+export const ScrollView = (props: ScrollViewProps) => (
+  <WebScrollView tabIndex={0} {...props} />
+);
+export const Animated = {
+  ...WebAnimated,
+  ScrollView: (props: ScrollViewProps) => (
+    <WebAnimated.ScrollView tabIndex={0} {...props} />
+  ),
+};
 
 const readImage = async (uri: string, authorization = '') =>
   device.files.get(uri) ??

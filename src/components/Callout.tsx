@@ -28,7 +28,7 @@ const Callout = ({
         <Text
           size="small"
           ink={ink}
-          role={tone === 'error' ? 'alert' : undefined}>
+          {...(tone === 'error' && {role: 'alert', 'aria-live': 'polite'})}>
           {message}
         </Text>
       </Row>

@@ -2,7 +2,7 @@ import {useContext, type ReactNode} from 'react';
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {space, TOUCH_TARGET} from '../theme';
+import {HEADER_HEIGHT, space, TOUCH_TARGET} from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
 
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 52,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: space.xs,
   },
   side: {width: TOUCH_TARGET},

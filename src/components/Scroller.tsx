@@ -3,6 +3,7 @@ import {RefreshControl, ScrollView, StyleSheet, TextInput} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {space} from '../theme';
 import {useBottomClearance} from './useBottomClearance';
+import {useKeyboardIsUp} from './useKeyboardIsUp';
 import {usePullToRefresh} from './usePullToRefresh';
 
 /** Under a field come its counter or error, and often its button. */
@@ -20,11 +21,14 @@ const Scroller = ({children, onRefresh, scrollRef}: Props) => {
   const ref = scrollRef ?? ownRef;
   const offset = useRef(0);
   const navigation = useNavigation();
+  const keyboardIsUp = useKeyboardIsUp();
   const paddingBottom = useBottomClearance();
   const pull = usePullToRefresh(onRefresh);
 
-  // Runs once the keyboard has made this view shorter.
+  // Runs when the keyboard has made this view shorter, and when a field has grown.
   const revealFocusedField = () =>
+    keyboardIsUp &&
+    navigation.isFocused() &&
     ref.current
       ?.getNativeScrollRef()
       ?.measureInWindow((_left, top, _width, height) =>
@@ -45,7 +49,8 @@ const Scroller = ({children, onRefresh, scrollRef}: Props) => {
     <ScrollView
       ref={ref}
       keyboardShouldPersistTaps="handled"
-      onLayout={() => navigation.isFocused() && revealFocusedField()}
+      onLayout={revealFocusedField}
+      onContentSizeChange={revealFocusedField}
       scrollEventThrottle={50}
       onScroll={({nativeEvent}) =>
         (offset.current = nativeEvent.contentOffset.y)

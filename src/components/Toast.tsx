@@ -2,16 +2,21 @@ import {useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useShownNotice, useShowNotice} from '../contexts/NoticeContext';
-import {colors, radii, raised, space} from '../theme';
+import {colors, HEADER_HEIGHT, radii, raised, space, tabBar} from '../theme';
 import Icon from './Icon';
 import Text from './Text';
+import {useKeyboardIsUp} from './useKeyboardIsUp';
 
 const readingTimeMs = (message: string) => 2500 + 60 * message.length;
 
 const Toast = () => {
   const {notice} = useShownNotice();
   const showNotice = useShowNotice();
-  const {top} = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  // Clear of the header's buttons, the tab bar and the keyboard.
+  const place = useKeyboardIsUp()
+    ? {top: insets.top + HEADER_HEIGHT}
+    : {bottom: insets.bottom + tabBar.lift + tabBar.height + space.md};
 
   useEffect(() => {
     if (notice) {
@@ -27,10 +32,7 @@ const Toast = () => {
   return (
     notice && (
       <View
-        style={[
-          styles.toast,
-          {top: top + space.xs, backgroundColor: colors[notice.tone]},
-        ]}>
+        style={[styles.toast, place, {backgroundColor: colors[notice.tone]}]}>
         <Icon
           name={notice.tone === 'error' ? 'exclamation-circle' : 'check-circle'}
           color={colors.onPrimary}

@@ -5,7 +5,7 @@ import {BarChart} from 'react-native-chart-kit';
 import type {DayPoints} from '../api/points';
 import {colors, fonts, fontSizes} from '../theme';
 
-const HEIGHT = 150;
+const HEIGHT = 176;
 /** chart-kit's bar is this wide at a `barPercentage` of 1, and is centred only when it fills half its column. */
 const FULL_BAR = 32;
 

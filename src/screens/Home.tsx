@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import type {Category, QuestionRow, Segment} from '@running-q/contract';
 import {useMe} from '../api/account';
 import {useFeed} from '../api/questions';
@@ -37,6 +37,22 @@ const OpenSlotCard = ({item}: {item: QuestionRow}) => (
   </QuestionCard>
 );
 
+type FeedProps = {segment: Segment; category?: Category; header: ReactElement};
+
+// Apart from Home, so that a changed row leaves the filters unrendered.
+const Feed = ({segment, category, header}: FeedProps) => (
+  <PagedList
+    list={useFeed(segment, category)}
+    Item={segment === 'needs_answers' ? OpenSlotCard : QuestionCard}
+    empty={{
+      icon: 'running',
+      title: 'No questions yet',
+      advice: ADVICE[segment],
+    }}
+    header={header}
+  />
+);
+
 const Home = () => {
   const labels = useMe(me => me.rank !== null) ? ANSWERER_SEGMENTS : SEGMENTS;
   const [chosen, setSegment] = useState<Segment>('all');
@@ -45,14 +61,9 @@ const Home = () => {
 
   return (
     <Screen header={<Header title="Running Q" />}>
-      <PagedList
-        list={useFeed(segment, category)}
-        Item={segment === 'needs_answers' ? OpenSlotCard : QuestionCard}
-        empty={{
-          icon: 'running',
-          title: 'No questions yet',
-          advice: ADVICE[segment],
-        }}
+      <Feed
+        segment={segment}
+        category={category}
         header={
           <>
             <Segments<Segment>

@@ -85,7 +85,7 @@ const MyPoints = () => {
                 Points reflect activity. They can't be bought or cashed in.
               </Text>
             </Card>
-            {week && (
+            {week && total > 0 && (
               <Card>
                 <Row spread wrap>
                   <Heading>Last 7 days</Heading>

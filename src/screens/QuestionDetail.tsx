@@ -12,7 +12,7 @@ import SafetyMenu from '../components/people/SafetyMenu';
 import AnswerCard from '../components/question/AnswerCard';
 import AnswerInvitation from '../components/question/AnswerInvitation';
 import AskerActions from '../components/question/AskerActions';
-import QuestionBody from '../components/question/QuestionBody';
+import QuestionBody, {bodyOf} from '../components/question/QuestionBody';
 import QuestionNotes from '../components/question/QuestionNotes';
 import SlotRing from '../components/question/SlotRing';
 import UnsentDraft from '../components/question/UnsentDraft';
@@ -63,7 +63,7 @@ const QuestionDetail = ({route: {params}}: ScreenProps<'QuestionDetail'>) => {
         key={`${questionId} ${answerId}`}
         scrollRef={scrollRef}
         onRefresh={source.refetch}>
-        {summary && <QuestionBody question={summary} />}
+        {summary && <QuestionBody {...bodyOf(summary)} />}
         {question ? (
           <>
             <Row spread>

@@ -1,3 +1,4 @@
+import Button from '../components/Button';
 import Card from '../components/Card';
 import Header from '../components/Header';
 import Heading from '../components/Heading';
@@ -5,6 +6,7 @@ import Screen from '../components/Screen';
 import Scroller from '../components/Scroller';
 import Text from '../components/Text';
 import {MEDICAL_DISCLAIMER} from '../components/wording';
+import type {ScreenProps} from '../navigation/routes';
 
 const TERMS = {
   'Not medical advice': `${MEDICAL_DISCLAIMER} Screening checks a runner's results and identity, not any medical training. You decide what to try, at your own risk.`,
@@ -20,7 +22,7 @@ const TERMS = {
     'You can withdraw at any time on My Page. Your account and profile are deleted; your answers and answered questions stay, under the name "Withdrawn user".',
 };
 
-const Terms = () => (
+const Terms = ({navigation}: ScreenProps<'Terms'>) => (
   <Screen header={<Header title="Terms" />}>
     <Scroller>
       {Object.entries(TERMS).map(([heading, text]) => (
@@ -29,6 +31,7 @@ const Terms = () => (
           <Text>{text}</Text>
         </Card>
       ))}
+      <Button label="Done" onPress={navigation.goBack} />
     </Scroller>
   </Screen>
 );

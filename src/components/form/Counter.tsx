@@ -1,16 +1,20 @@
-import {countCharacters, type Range} from '@running-q/contract';
+import {countCharacters} from '@running-q/contract';
 import Text from '../Text';
 
-/** Counts toward the minimum until that is reached, then toward the maximum. */
-const Counter = ({text, range: {min, max}}: {text: string; range: Range}) => {
+export type CounterLimits = {
+  max: number;
+  /** Counted toward first, until it is reached. */
+  goal?: number;
+};
+
+const Counter = ({text, max, goal = 0}: CounterLimits & {text: string}) => {
   const count = countCharacters(text);
-  const isShort = min > 1 && count < min;
   return (
     <Text
       size="small"
       bold={count > max}
       ink={count > max ? 'error' : 'secondaryText'}>
-      {count}/{isShort ? min : max}
+      {count}/{count < goal ? goal : max}
     </Text>
   );
 };

@@ -26,7 +26,7 @@ const Field = ({label, hint, error, counter, children}: Props) => (
       <Row style={styles.under}>
         <Column fill>
           {error ? (
-            <Text role="alert" size="small" ink="error">
+            <Text role="alert" aria-live="polite" size="small" ink="error">
               {error}
             </Text>
           ) : (

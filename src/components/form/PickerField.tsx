@@ -1,7 +1,7 @@
 import {Picker} from '@react-native-picker/picker';
 import {useController, type FieldValues} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
-import {colors, space} from '../../theme';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {colors, fontSizes, space} from '../../theme';
 import type {Bound} from './bound';
 import Field from './Field';
 import {inputLook} from './inputLook';
@@ -20,6 +20,7 @@ const PickerField = <Typed extends FieldValues, Parsed>({
   unset,
 }: Bound<Typed, Parsed> & Props) => {
   const {field, fieldState} = useController({control, name});
+  const {fontScale} = useWindowDimensions();
   return (
     <Field label={label} error={fieldState.error?.message}>
       <View
@@ -35,7 +36,11 @@ const PickerField = <Typed extends FieldValues, Parsed>({
           onValueChange={value => field.onChange(value)}
           dropdownIconColor={colors.primary}
           style={[inputLook.text, styles.picker]}
-          itemStyle={[inputLook.text, styles.wheel]}>
+          itemStyle={[
+            inputLook.text,
+            styles.wheel,
+            {fontSize: fontSizes.body * fontScale},
+          ]}>
           {Object.entries(unset ? {'': unset, ...labels} : labels).map(
             ([value, text]) => (
               <Picker.Item key={value} value={value} label={text} />

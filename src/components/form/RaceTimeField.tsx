@@ -8,6 +8,7 @@ import {
 } from '@running-q/contract';
 import {useWatch, type FieldPath, type FieldValues} from 'react-hook-form';
 import {z} from 'zod';
+import {dotted} from '../wording';
 import type {Bound} from './bound';
 import TextField from './TextField';
 
@@ -19,9 +20,7 @@ export const raceTimeReading = z
 const readBack = (typed: string, event: RaceEvent) => {
   const {value, problem} = readRaceTime(typed, event);
   return value
-    ? [`Read as ${formatRaceTime(value)}`, formatPace(value, event)]
-        .filter(Boolean)
-        .join(' · ')
+    ? dotted(`Read as ${formatRaceTime(value)}`, formatPace(value, event))
     : problem;
 };
 

@@ -1,13 +1,12 @@
-import type {Range} from '@running-q/contract';
 import {useController, type FieldValues} from 'react-hook-form';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {colors, space} from '../../theme';
 import type {Bound} from './bound';
-import Counter from './Counter';
+import Counter, {type CounterLimits} from './Counter';
 import Field from './Field';
 import {inputLook} from './inputLook';
 
-type Props = TextInputProps & {hint?: string; length?: Range};
+type Props = TextInputProps & {hint?: string; length?: CounterLimits};
 
 const TextField = <Typed extends FieldValues, Parsed>({
   control,
@@ -24,7 +23,7 @@ const TextField = <Typed extends FieldValues, Parsed>({
       label={label}
       hint={hint}
       error={fieldState.error?.message}
-      counter={length && <Counter text={text} range={length} />}>
+      counter={length && <Counter text={text} {...length} />}>
       <TextInput
         {...input}
         ref={field.ref}

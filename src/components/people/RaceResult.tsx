@@ -1,36 +1,47 @@
 import {
+  DIVISION_LABELS,
   EVENT_LABELS,
   formatPace,
   formatRaceTime,
-  type RaceEvent,
+  type Achievement,
 } from '@running-q/contract';
 import Column from '../Column';
 import Hint from '../Hint';
 import Row from '../Row';
 import Text from '../Text';
-import {dayOf} from '../wording';
+import {dayOf, dotted} from '../wording';
 
-type Props = {
-  event: RaceEvent;
-  timeSec: number;
-  raceName?: string;
-  date?: string;
+type Props = Pick<Achievement, 'event' | 'timeSec'> & Partial<Achievement>;
+
+/** An achievement or a personal best, with whichever details it has. */
+const RaceResult = ({
+  event,
+  timeSec,
+  raceName,
+  date,
+  division,
+  age,
+  resultUrl,
+}: Props) => {
+  const forReviewer = dotted(
+    division && DIVISION_LABELS[division],
+    age && `age ${age}`,
+    resultUrl,
+  );
+  return (
+    <Column>
+      <Row spread wrap gap="xs">
+        <Text bold>{EVENT_LABELS[event]}</Text>
+        <Text size="heading" bold ink="primary">
+          {formatRaceTime(timeSec)}
+        </Text>
+      </Row>
+      <Hint>
+        {dotted(raceName, date && dayOf(date), formatPace(timeSec, event))}
+      </Hint>
+      {forReviewer !== '' && <Hint>Private: {forReviewer}</Hint>}
+    </Column>
+  );
 };
-
-const RaceResult = ({event, timeSec, raceName, date}: Props) => (
-  <Column>
-    <Row spread wrap gap="xs">
-      <Text bold>{EVENT_LABELS[event]}</Text>
-      <Text size="heading" bold ink="primary">
-        {formatRaceTime(timeSec)}
-      </Text>
-    </Row>
-    <Hint>
-      {[raceName, date && dayOf(date), formatPace(timeSec, event)]
-        .filter(Boolean)
-        .join(' · ')}
-    </Hint>
-  </Column>
-);
 
 export default RaceResult;

@@ -10,7 +10,7 @@ import SafetyMenu from '../people/SafetyMenu';
 import Row from '../Row';
 import Tag from '../Tag';
 import Text from '../Text';
-import {ordinal, timeAgo} from '../wording';
+import {dotted, ordinal, timeAgo} from '../wording';
 import ChooseBest from './ChooseBest';
 import FollowUpThread from './FollowUpThread';
 import GoodToggle from './GoodToggle';
@@ -23,13 +23,11 @@ type Props = {
 const AnswerCard = ({answer, isSought}: Props) => {
   const navigation = useNavigation();
   const {questionId, answerer, can} = answer;
-  const note = [
+  const note = dotted(
     `${ordinal(answer.order)} answer`,
     timeAgo(answer.createdAt),
     answer.editedAt && 'edited',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
   return (
     <Card

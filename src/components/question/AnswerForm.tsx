@@ -87,7 +87,7 @@ const AnswerForm = (props: Props) => {
             ? undefined
             : describeNextSlot(question.answerCount)
         }
-        length={LENGTHS.answer}
+        length={{goal: LENGTHS.answer.min, max: LENGTHS.answer.max}}
         multiline
         autoFocus
         style={styles.editor}

@@ -48,6 +48,7 @@ const AskForm = () => {
         name="body"
         label="Your question"
         placeholder="Your goal, your training so far, and what you have tried"
+        hint={`At least ${LENGTHS.question.min} characters.`}
         length={LENGTHS.question}
         multiline
       />

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {Question, QuestionRow} from '@running-q/contract';
 import Card from '../Card';
 import Byline from '../people/Byline';
@@ -7,29 +8,45 @@ import {timeAgo} from '../wording';
 import QuestionPhoto from './QuestionPhoto';
 import QuestionTags from './QuestionTags';
 
-/** Given only a list's row, it shows the excerpt and the thumbnail until the rest arrives. */
-const QuestionBody = ({
-  question,
-}: {
-  question: QuestionRow & Partial<Question>;
-}) => {
-  const photo = question.imageUrl ?? question.thumbnailUrl;
-  return (
-    <Card>
-      <QuestionTags category={question.category} status={question.status} />
-      <Text role="heading" size="title" bold selectable>
-        {question.title}
-      </Text>
-      <Text selectable>{question.body ?? question.excerpt}</Text>
-      {photo !== null && <QuestionPhoto path={photo} />}
-      <Row>
-        <Byline
-          person={question.author}
-          note={`Asked ${timeAgo(question.createdAt)}`}
-        />
-      </Row>
-    </Card>
-  );
+type Props = Pick<
+  QuestionRow,
+  'category' | 'status' | 'title' | 'author' | 'createdAt'
+> & {text: string; photo: string | null};
+
+/** From a list's row it takes the excerpt and the thumbnail, which stand in until the rest arrives. */
+export const bodyOf = (question: QuestionRow & Partial<Question>): Props => {
+  const {category, status, title, author, createdAt} = question;
+  return {
+    category,
+    status,
+    title,
+    author,
+    createdAt,
+    text: question.body ?? question.excerpt,
+    photo: question.imageUrl ?? question.thumbnailUrl,
+  };
 };
 
-export default QuestionBody;
+const QuestionBody = ({
+  category,
+  status,
+  title,
+  author,
+  createdAt,
+  text,
+  photo,
+}: Props) => (
+  <Card>
+    <QuestionTags category={category} status={status} />
+    <Text role="heading" size="title" bold selectable>
+      {title}
+    </Text>
+    <Text selectable>{text}</Text>
+    {photo !== null && <QuestionPhoto path={photo} />}
+    <Row>
+      <Byline person={author} note={`Asked ${timeAgo(createdAt)}`} />
+    </Row>
+  </Card>
+);
+
+export default memo(QuestionBody);

@@ -1,4 +1,5 @@
 import {useReducer} from 'react';
+import {useIsFocused} from '@react-navigation/native';
 import {toCharacters} from '@running-q/contract';
 import {readDraft, saveDraft} from '../../api/drafts';
 import Button from '../Button';
@@ -12,6 +13,8 @@ type Props = {
 
 /** Text that can no longer be sent stays readable, to copy from, until its writer lets it go. */
 const UnsentDraft = ({name, posted}: Props) => {
+  // The draft may have changed in the editor, on top of this screen.
+  useIsFocused();
   const [, render] = useReducer(count => count + 1, 0);
   const draft = readDraft<{body?: string; text?: string}>(name);
   const text = toCharacters(draft?.body ?? draft?.text ?? '').join('');

@@ -8,6 +8,8 @@ import Scroller from '../../components/Scroller';
 import Tappable from '../../components/Tappable';
 import Text from '../../components/Text';
 import {useBackButton} from '../../components/useBackButton';
+import {useBottomClearance} from '../../components/useBottomClearance';
+import {useKeyboardIsUp} from '../../components/useKeyboardIsUp';
 import {colors, radii, raised, space} from '../../theme';
 
 const Arrow = ({
@@ -46,7 +48,18 @@ const WizardPage = ({
   onNext,
   children,
 }: Props) => {
+  // The arrows stay in view, except while the keyboard needs their room.
+  const keyboardIsUp = useKeyboardIsUp();
+  const paddingBottom = useBottomClearance();
   useBackButton(onPrevious);
+
+  const arrows = (
+    <Row spread>
+      <Arrow direction="left" onPress={onPrevious} />
+      <Arrow direction="right" onPress={onNext} />
+    </Row>
+  );
+
   return (
     <Screen header={<Header title={`Step ${step} of ${steps}`} />}>
       <View style={styles.track}>
@@ -57,11 +70,11 @@ const WizardPage = ({
           {question}
         </Text>
         {children}
-        <Row spread style={styles.arrows}>
-          <Arrow direction="left" onPress={onPrevious} />
-          <Arrow direction="right" onPress={onNext} />
-        </Row>
+        {keyboardIsUp && arrows}
       </Scroller>
+      {!keyboardIsUp && (
+        <View style={[styles.footer, {paddingBottom}]}>{arrows}</View>
+      )}
     </Screen>
   );
 };
@@ -80,7 +93,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.primary,
   },
-  arrows: {marginTop: 'auto', paddingTop: space.sm},
+  footer: {paddingHorizontal: space.lg, paddingTop: space.sm},
   arrow: {
     ...raised,
     width: 60,
