@@ -5,7 +5,6 @@ import {startCommunity} from '../../server/testing/community';
 import {Phone} from './phone';
 
 export const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   community: async ({}, provide) => {
     const community = await startCommunity({backofficeDir: BACKOFFICE_DIR});
     await provide(community);
