@@ -162,6 +162,16 @@ describe('by email', () => {
     expect(await see('No questions yet')).toBeOnTheScreen();
   });
 
+  test('a keychain entry that is corrupt can be left behind', async () => {
+    device.disk.set('keychain:community.runningq.session', 'corrupt');
+    openApp();
+
+    await tap('Sign in again');
+    await enterCode((await community.member()).email);
+
+    expect(await see('No questions yet')).toBeOnTheScreen();
+  });
+
   test('the token is in the keychain and nowhere else', async () => {
     const {currentSession} = await openAppAs(await community.member('Mika'));
     await waitFor(() =>

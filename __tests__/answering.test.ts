@@ -169,7 +169,7 @@ describe('the asker', () => {
   test('Good shows before the server replies', async () => {
     await openAppAs(asker);
     await openQuestion(question);
-    link.losesRepliesTo = /good$/;
+    link.holdsRepliesTo = /good$/;
 
     await tap('Good', 'checkbox');
 

@@ -117,7 +117,7 @@ describe('an event renders only what it changed', () => {
 
 test('the cached feed shows before any request returns', async () => {
   await waitFor(() => expect(storedCache()).toContain(theirs.title));
-  link.losesRepliesTo = /./;
+  link.holdsRepliesTo = /./;
 
   openApp();
 
@@ -127,7 +127,7 @@ test('the cached feed shows before any request returns', async () => {
 test("opening a question shows its row's content at once, and needs one request", async () => {
   await settle();
   link.requests.length = 0;
-  link.losesRepliesTo = /./;
+  link.holdsRepliesTo = /./;
 
   await tap(theirs.title);
 

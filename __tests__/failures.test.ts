@@ -1,7 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {device, setNetwork} from '../preview/standIns/device';
 import {DAY} from '../server/src/time';
 import {SAMPLE_ANSWER, SAMPLE_QUESTION} from '../server/testing/runner';
+import {waitWithoutAnswer} from './support/networking';
 import {community, link, openApp, setUpPhone} from './support/phone';
 import {
   control,
@@ -30,17 +32,6 @@ const questionsOf = async ({id}) =>
   (await runner.call('GET /users/:id/questions', {id})).items;
 const storedCache = () =>
   device.disk.get(`running-q:account/${runner.id}/cache`) ?? '';
-
-/** Returns a function that makes 15 seconds pass for the calls made since. */
-const watchDeadlines = () => {
-  const timers = jest.spyOn(globalThis, 'setTimeout');
-  // Testing Library would take a mocked setTimeout for a fake clock.
-  timers._isMockFunction = false;
-  return () =>
-    timers.mock.calls
-      .filter(([, ms]) => ms === 15_000)
-      .findLast(([expire]) => /abort/.test(expire))[0]();
-};
 
 describe('offline', () => {
   test('the feed, a question and the notifications stay readable under a banner, also after a restart', async () => {
@@ -91,15 +82,14 @@ describe('a slow server', () => {
   test('a read shows a spinner, then Retry', async () => {
     await openAppAs(runner);
     await see('No questions yet');
-    const pass15Seconds = watchDeadlines();
-    link.losesRepliesTo = /followers/;
+    link.holdsRepliesTo = /followers/;
     await openMyPage('Followers');
     await field('Loading');
 
-    pass15Seconds();
+    waitWithoutAnswer(15_000);
 
     await see('The server is taking too long.');
-    link.losesRepliesTo = null;
+    link.holdsRepliesTo = null;
     await tap('Retry');
     expect(await see('No followers yet')).toBeOnTheScreen();
   });
@@ -108,15 +98,14 @@ describe('a slow server', () => {
     beforeEach(async () => {
       await openAppAs(runner);
       await fillQuestion(SAMPLE_QUESTION);
-      const pass15Seconds = watchDeadlines();
-      link.losesRepliesTo = /^POST \/questions/;
+      link.holdsRepliesTo = /^POST \/questions/;
       await tap('Post question');
       await waitFor(async () =>
         expect(await questionsOf(runner)).toHaveLength(1),
       );
       expect(await control('Post question')).toBeBusy();
-      pass15Seconds();
-      link.losesRepliesTo = null;
+      waitWithoutAnswer(15_000);
+      link.holdsRepliesTo = null;
     });
 
     test('is not posted twice by Retry', async () => {
@@ -124,6 +113,18 @@ describe('a slow server', () => {
 
       await control('Withdraw');
       expect(await questionsOf(runner)).toHaveLength(1);
+    });
+
+    test('does not come back as a draft', async () => {
+      openApp();
+      await openTab('Ask');
+      await openQuestion(SAMPLE_QUESTION);
+      await tap('Withdraw');
+      await tap('Withdraw question');
+      await see('Withdrawn');
+      await tap('Back');
+
+      expect(await field('Title')).toHaveDisplayValue('');
     });
 
     test('is shown beside the draft, if the text was changed before Retry', async () => {
@@ -150,6 +151,31 @@ test('a 401 signs the user out, and their draft waits for them', async () => {
   await enterCode(runner.email);
   await openTab('Ask');
   expect(await field('Title')).toHaveDisplayValue(SAMPLE_QUESTION.title);
+});
+
+test('a withdrawal that meets a 401 does not pass for done', async () => {
+  await openAppAs(runner);
+  await openMyPage('Withdrawal');
+  await tap('Withdraw my account');
+  await untilConnected();
+  community.passTime(400 * DAY);
+
+  await tap('Delete account');
+
+  expect(await see('Please sign in again.')).toBeOnTheScreen();
+});
+
+test('a screen reader hears a field error', async () => {
+  await openAppAs(runner);
+  await fillQuestion({...SAMPLE_QUESTION, title: 'Hm'});
+
+  await tap('Post question');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Title needs at least 5 characters.',
+    ),
+  );
 });
 
 test('a 409 shows its message and refreshes the screen', async () => {

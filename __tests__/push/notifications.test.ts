@@ -185,6 +185,17 @@ describe('a tap', () => {
     },
   );
 
+  test('that started the app is not followed again when Android restores it', async () => {
+    await answerAndWait();
+    TAPS['from a cold start'](newestInTray());
+    await see(SAMPLE_ANSWER);
+
+    openApp();
+
+    await openTab('Notifications');
+    expect(await see('Anton answered your question')).toBeOnTheScreen();
+  });
+
   test("on a screening result opens the application's status", async () => {
     const {id} = await asker.apply();
     await (
@@ -246,6 +257,7 @@ describe('reading a question', () => {
     await openQuestion(question);
 
     await untilTrayHas(["Your application wasn't approved"]);
+    await waitFor(async () => expect((await asker.me()).unreadCount).toBe(1));
     await tap('Back');
     await control('Notifications, 1 unread', 'tab');
   });

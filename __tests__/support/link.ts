@@ -9,8 +9,12 @@ export const startLink = async serverUrl => {
     url: '',
     /** The request line of everything that the phone has sent. */
     requests: [],
-    /** Requests that match arrive, but their replies never come back. */
-    losesRepliesTo: null,
+    /** Requests that match arrive, but their replies wait for `releaseReplies`. */
+    holdsRepliesTo: null,
+    releaseReplies() {
+      link.holdsRepliesTo = null;
+      pipes.forEach(pipe => pipe.release());
+    },
     sockets: () => [...pipes].filter(pipe => pipe.isSocket),
     /** Both ends learn that their connections are gone. */
     cut: () => pipes.forEach(pipe => pipe.destroy()),
@@ -30,6 +34,7 @@ export const startLink = async serverUrl => {
       noDelay: true,
     });
     const pipe = {
+      release: () => server.resume(),
       destroy() {
         pipes.delete(pipe);
         phone.destroy();
@@ -44,14 +49,13 @@ export const startLink = async serverUrl => {
       if (request) {
         link.requests.push(request);
         pipe.isSocket = request === 'GET /push/stream';
-        pipe.losesReply = link.losesRepliesTo?.test(request);
+        if (link.holdsRepliesTo?.test(request)) {
+          server.pause();
+        }
       }
       return pipe.isSilent || server.write(bytes);
     });
-    server.on(
-      'data',
-      bytes => pipe.isSilent || pipe.losesReply || phone.write(bytes),
-    );
+    server.on('data', bytes => pipe.isSilent || phone.write(bytes));
     phone.on('error', () => {}).on('close', pipe.destroy);
     server
       .on('error', () => {})

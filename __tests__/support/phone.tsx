@@ -74,10 +74,14 @@ export const startProcess = () => {
   return app;
 };
 
+export const showScreens = ({App}, props = {}) => {
+  closeScreens = render(<App {...props} />).unmount;
+};
+
 export const openApp = (props = {}) => {
   AppState.currentState = 'active';
   const app = startProcess();
-  closeScreens = render(<app.App {...props} />).unmount;
+  showScreens(app, props);
   return app;
 };
 

@@ -4,6 +4,7 @@ import {configure} from '@testing-library/react-native';
 import {WebSocket} from 'ws';
 import {PhoneFormData} from '../../preview/standIns/formData';
 import standIns from '../../preview/standIns/index.json';
+import {PhoneRequest} from './networking';
 
 // Only native modules have doubles, and they are the ones that the browser preview uses.
 for (const [name, file] of Object.entries(standIns)) {
@@ -15,16 +16,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-Object.assign(globalThis, {WebSocket, FormData: PhoneFormData});
-
-// Node parses JSON outside Jest's sandbox, into objects that React Query would not take for plain ones.
-const nodeFetch = fetch;
-globalThis.fetch = async (...request) => {
-  const response = await nodeFetch(...request);
-  return Object.assign(response, {
-    json: async () => JSON.parse(await response.text()),
-  });
-};
+Object.assign(globalThis, {
+  WebSocket,
+  FormData: PhoneFormData,
+  XMLHttpRequest: PhoneRequest,
+});
 
 // A killed app's cache leaves day-long timers behind, which must not keep Jest alive.
 timeoutManager.setTimeoutProvider({

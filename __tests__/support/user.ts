@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {device} from '../../preview/standIns/device';
 import {community, link, openApp} from './phone';
 
 export const see = text => screen.findByText(text);
@@ -44,8 +45,12 @@ export const enterCode = async email => {
   await tap('Sign in');
 };
 
+/** The app notes the time once the server has accepted its hello and answered a ping. */
 export const untilConnected = () =>
-  waitFor(() => expect(link.sockets().length).toBe(1));
+  waitFor(() => {
+    expect(link.sockets().length).toBe(1);
+    expect([...device.disk.keys()].join()).toContain('lastCheckedAt');
+  });
 
 /** Opens the app and signs in through its screens, as a runner whom the server already knows. */
 export const openAppAs = async (runner, props = {}) => {

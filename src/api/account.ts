@@ -1,4 +1,4 @@
-import {hasCode, type Me} from '@running-q/contract';
+import type {Me} from '@running-q/contract';
 import {useQuery, useSuspenseQuery} from '@tanstack/react-query';
 import {askGoogleForIdToken} from '../device/google';
 import {googleClientIds} from '../device/settings';
@@ -13,6 +13,9 @@ export const storeMe = (me: Me) => queryClient.setQueryData(ME.queryKey, me);
 
 export const patchMe = (changes: Partial<Me>) =>
   queryClient.setQueryData(ME.queryKey, me => me && {...me, ...changes});
+
+/** Hiding a question and suspending an account send no event. */
+export const refreshMeIfStale = () => queryClient.prefetchQuery(ME);
 
 export const useMeQuery = <Part>(select: (me: Me) => Part) =>
   useQuery({...ME, select});
@@ -54,10 +57,7 @@ export const useEditProfile = () =>
   });
 
 export const withdrawAccount = async (session: Session) => {
-  // The socket may report the end of the sign-in before the reply does.
-  await callApi('DELETE /me', {}).catch(
-    error => hasCode(error, 'unauthenticated') || Promise.reject(error),
-  );
+  await callApi('DELETE /me', {});
   await endSession(session);
 };
 

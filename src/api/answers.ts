@@ -2,7 +2,7 @@ import type {Answer, FollowUp} from '@running-q/contract';
 import {callApi} from './client';
 import {usePostOnce, useToggle, useWrite} from './hooks';
 import {refresh} from './queryClient';
-import {patchAnswer, patchQuestion} from './questionCache';
+import {patchAnswer, patchQuestion, reloadQuestion} from './questionCache';
 
 export const useSubmitAnswer = () =>
   usePostOnce('POST /questions/:id/answers', answer => {
@@ -18,6 +18,7 @@ export const useSubmitAnswer = () =>
 export const useEditAnswer = () =>
   useWrite('PATCH /answers/:id', answer => {
     patchAnswer(answer, answer);
+    reloadQuestion(answer.questionId);
     refresh('GET /users/:id/answers');
   });
 
@@ -27,13 +28,16 @@ export const useGood = (answer: Answer) =>
     show: good => patchAnswer(answer, {goodCount: Number(good)}),
     send: good =>
       callApi('POST /answers/:id/good', {id: answer.id, body: {good}}),
+    afterwards: () => reloadQuestion(answer.questionId),
   });
 
-const storeFollowUpOf = (answer: Answer) => (followUp: FollowUp) =>
+const storeFollowUpOf = (answer: Answer) => (followUp: FollowUp) => {
   patchAnswer(answer, {
     followUp,
     can: {...answer.can, followUp: false, reply: false},
   });
+  reloadQuestion(answer.questionId);
+};
 
 export const useAskFollowUp = (answer: Answer) =>
   usePostOnce('POST /answers/:id/followup', storeFollowUpOf(answer));

@@ -9,14 +9,10 @@ import {
 import {onlineManager} from '@tanstack/react-query';
 import type {Photo} from '../device/photos';
 import {serverUrl} from '../device/settings';
+import {ConnectionError, exchange} from './exchange';
 import {currentSession, loseSession} from './session';
 
-const PATIENCE_MS = 15_000;
-
 export const OFFLINE_MESSAGE = "You're offline";
-
-/** The server gave no answer, so the same call may be worth another try. */
-export class ConnectionError extends Error {}
 
 export type AppCall<R extends Route> = Call<R, Photo>;
 
@@ -35,26 +31,6 @@ const encode = ({body, image}: AnyCall) => {
   form.append('data', JSON.stringify(body));
   form.append('image', {uri: image.uri, name: 'photo.jpg', type: 'image/jpeg'});
   return form;
-};
-
-const exchange = async (url: string, request: RequestInit) => {
-  const deadline = new AbortController();
-  const timer = setTimeout(() => deadline.abort(), PATIENCE_MS);
-  try {
-    const response = await fetch(url, {...request, signal: deadline.signal});
-    // What is not JSON came from something in between, such as a proxy or a Wi-Fi sign-in page.
-    const body: unknown =
-      response.status === 204 ? undefined : await response.json();
-    return {ok: response.ok, body};
-  } catch {
-    throw new ConnectionError(
-      deadline.signal.aborted
-        ? 'The server is taking too long.'
-        : "The server can't be reached. Check your connection.",
-    );
-  } finally {
-    clearTimeout(timer);
-  }
 };
 
 const authorization = (): Record<string, string> => {
@@ -84,7 +60,7 @@ export const callApi = async <R extends Route>(
     },
   });
 
-  if (session !== currentSession()) {
+  if (body !== undefined && session !== currentSession()) {
     // A late reply must never reach the next account's cache.
     throw new ApiError('unauthenticated');
   }

@@ -61,6 +61,16 @@ export const useList = <R extends ListRoute, Item = ItemOf<R>>(
     [data],
   );
 
+  const startAgain = () => {
+    if (onlineManager.isOnline()) {
+      queryClient.setQueryData<Pages<Item>>(
+        queryKey,
+        pages => pages && firstPages(pages, 1),
+      );
+    }
+    return refetch();
+  };
+
   return {
     data: items,
     firstPage: data?.pages[0],
@@ -77,14 +87,12 @@ export const useList = <R extends ListRoute, Item = ItemOf<R>>(
         await fetchNextPage({cancelRefetch: false});
       }
     },
-    /** Starts again from the first page. */
-    refetch: () => {
-      queryClient.setQueryData<Pages<Item>>(
-        queryKey,
-        pages => pages && firstPages(pages, 1),
-      );
-      return refetch();
-    },
+    refetch: startAgain,
+    /** For a return to the top: a list too long to keep itself fresh lets go of its tail. */
+    shorten: () =>
+      onlineManager.isOnline() &&
+      !isCheapToRefetch({state: {data}}) &&
+      startAgain(),
     refetchIfStale: () =>
       queryClient.refetchQueries(
         {
@@ -150,10 +158,12 @@ type Toggle = {
   name: string;
   show: (isOn: boolean) => unknown;
   send: (isOn: boolean) => Promise<unknown>;
+  /** Runs when the last tap has been answered. */
+  afterwards: () => unknown;
 };
 
 /** A switch that flips at once, and flips back if the server does not follow. */
-export const useToggle = ({name, show, send}: Toggle) => {
+export const useToggle = ({name, show, send, afterwards}: Toggle) => {
   const taps = useRef({pending: 0, onServer: false}).current;
   return useMutation({
     scope: {id: name},
@@ -168,6 +178,7 @@ export const useToggle = ({name, show, send}: Toggle) => {
       taps.onServer = error ? taps.onServer : isOn;
       if (--taps.pending === 0) {
         show(taps.onServer);
+        afterwards();
       }
     },
   }).mutateAsync;

@@ -38,12 +38,11 @@ export const useFollow = (userId: string) =>
   useToggle({
     name: `follow ${userId}`,
     show: following => patchProfile(userId, {following}),
-    send: async following => {
-      await (following
+    send: following =>
+      following
         ? callApi('POST /follows', {body: {userId}})
-        : callApi('DELETE /follows/:userId', {id: userId}));
-      refresh('GET /users/:id/following', 'GET /questions');
-    },
+        : callApi('DELETE /follows/:userId', {id: userId}),
+    afterwards: () => refresh('GET /users/:id/following', 'GET /questions'),
   });
 
 export const useSaveRunnerProfile = (myId: string) =>

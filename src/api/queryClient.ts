@@ -28,8 +28,8 @@ export const firstPages = <Item>(
   pageParams: pageParams.slice(0, count),
 });
 
-/** Refetching a list reloads every page it holds, so one scrolled far down waits for a pull. */
-export const isCheapToRefetch = ({state: {data}}: Pick<Query, 'state'>) =>
+/** Refetching a list reloads every page it holds, so one scrolled far down waits until the runner is back at its top. */
+export const isCheapToRefetch = ({state: {data}}: {state: {data: unknown}}) =>
   !isPaged(data) || data.pages.length <= 3;
 
 /** The server refused because things are no longer as the screen shows them. */

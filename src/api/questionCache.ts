@@ -83,6 +83,10 @@ export const storeQuestion = (question: Question) => {
   updateRow(question);
 };
 
+export const reloadQuestion = (id: string) =>
+  queryClient.invalidateQueries({queryKey: questionRead(id).queryKey});
+
+/** Shows a change at once. It drops any read under way, so follow it with `reloadQuestion` once the change is saved. */
 export const patchQuestion = (
   id: string,
   changesOf: (question: Question) => Partial<Question>,

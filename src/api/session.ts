@@ -25,6 +25,11 @@ export const restoreSession = async () => {
   return current;
 };
 
+export const discardUnreadableSession = async () => {
+  current = null;
+  await deleteSavedSession();
+};
+
 const forgetAccounts = (spared?: string) =>
   storage.removeWhere(key => key.startsWith(ACCOUNTS) && key !== spared);
 

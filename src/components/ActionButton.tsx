@@ -1,4 +1,4 @@
-import {ConnectionError} from '../api/client';
+import {ConnectionError} from '../api/exchange';
 import Button, {type ButtonProps} from './Button';
 import Callout from './Callout';
 import Column from './Column';

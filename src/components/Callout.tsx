@@ -5,6 +5,7 @@ import Icon, {type IconName} from './Icon';
 import Row from './Row';
 import {TONES, type Tone} from './Tag';
 import Text from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 type Props = {
   message: string;
@@ -21,14 +22,13 @@ const Callout = ({
   children,
 }: Props) => {
   const {ink, ground} = TONES[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? message : undefined);
   return (
     <View style={[styles.callout, {backgroundColor: ground}]}>
       <Row gap="md">
         <Icon name={icon} color={colors[ink]} />
-        <Text
-          size="small"
-          ink={ink}
-          {...(tone === 'error' && {role: 'alert', 'aria-live': 'polite'})}>
+        <Text size="small" ink={ink} role={isError ? 'alert' : undefined}>
           {message}
         </Text>
       </Row>

@@ -14,10 +14,9 @@ import {
 import {StyleSheet, View} from 'react-native';
 import type {List} from '../api/hooks';
 import {space} from '../theme';
-import Button from './Button';
-import Callout from './Callout';
 import EmptyState, {type Emptiness} from './EmptyState';
 import NotLoaded, {shownData} from './NotLoaded';
+import ReloadFailure, {reloadErrorOf} from './ReloadFailure';
 import {useBottomClearance} from './useBottomClearance';
 import {usePullToRefresh} from './usePullToRefresh';
 
@@ -61,9 +60,6 @@ const PagedList = <Item extends {id: string | null}>({
     [Item],
   );
 
-  const refreshError =
-    items && !list.moreFailed && !list.isPaused && list.error;
-
   return (
     <FlashList
       {...pull}
@@ -71,6 +67,7 @@ const PagedList = <Item extends {id: string | null}>({
       data={items}
       keyExtractor={keyOf}
       renderItem={renderItem}
+      onStartReached={list.shorten}
       onEndReached={list.moreFailed ? undefined : list.loadMore}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={NEW_ROWS_SHOW}
@@ -79,16 +76,9 @@ const PagedList = <Item extends {id: string | null}>({
       ListHeaderComponent={
         <>
           {header && <View style={[styles.row, styles.header]}>{header}</View>}
-          {refreshError && (
+          {!list.moreFailed && reloadErrorOf(list) && (
             <View style={styles.row}>
-              <Callout tone="error" message={refreshError.message}>
-                <Button
-                  kind="outline"
-                  label="Retry"
-                  icon="redo"
-                  onPress={pull.onRefresh}
-                />
-              </Callout>
+              <ReloadFailure source={{...list, refetch: pull.onRefresh}} />
             </View>
           )}
         </>

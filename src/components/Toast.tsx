@@ -1,10 +1,11 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useShownNotice, useShowNotice} from '../contexts/NoticeContext';
 import {colors, HEADER_HEIGHT, radii, raised, space, tabBar} from '../theme';
 import Icon from './Icon';
 import Text from './Text';
+import {useAnnouncement} from './useAnnouncement';
 import {useKeyboardIsUp} from './useKeyboardIsUp';
 
 const readingTimeMs = (message: string) => 2500 + 60 * message.length;
@@ -18,9 +19,9 @@ const Toast = () => {
     ? {top: insets.top + HEADER_HEIGHT}
     : {bottom: insets.bottom + tabBar.lift + tabBar.height + space.md};
 
+  useAnnouncement(notice?.message);
   useEffect(() => {
     if (notice) {
-      AccessibilityInfo.announceForAccessibility(notice.message);
       const timer = setTimeout(
         () => showNotice(null),
         readingTimeMs(notice.message),

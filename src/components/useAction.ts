@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import {hasCode} from '@running-q/contract';
 import {isOutOfDate} from '../api/queryClient';
 import {useShowFailure} from '../contexts/NoticeContext';
 
@@ -7,6 +8,10 @@ export type Action = {
   isPending: boolean;
   failure: Error | null;
 };
+
+/** A refresh or a sign-out follows these, so their message cannot live in the form. */
+const takesFormAway = (error: Error) =>
+  isOutOfDate(error) || hasCode(error, 'unauthenticated');
 
 /** Runs something slow once at a time, and keeps its failure for showing. */
 export const useAction = (work: () => Promise<unknown>): Action => {
@@ -29,11 +34,11 @@ export const useAction = (work: () => Promise<unknown>): Action => {
       (thrown: Error) => thrown,
     );
     isRunning.current = false;
-    if (isOutOfDate(error)) {
-      // The refresh that follows may take the form away, so the message cannot live there.
+    const goesToToast = error !== null && takesFormAway(error);
+    if (goesToToast) {
       showFailure(error);
     }
-    setState({isPending: false, failure: isOutOfDate(error) ? null : error});
+    setState({isPending: false, failure: goesToToast ? null : error});
   };
 
   return {...state, run};

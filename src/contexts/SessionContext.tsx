@@ -2,8 +2,10 @@ import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import type {SignedIn} from '@running-q/contract';
 import {storeMe} from '../api/account';
 import {loadDrafts} from '../api/drafts';
+import {queryClient} from '../api/queryClient';
 import {
   beginSession,
+  discardUnreadableSession,
   onSessionEnd,
   restoreSession,
   type Session,
@@ -20,6 +22,8 @@ type SessionState = {
 
 type SessionValue = SessionState & {
   restore: () => Promise<void>;
+  /** The way out if restoring keeps failing. */
+  startOver: () => Promise<void>;
   signIn: (signedIn: SignedIn) => Promise<void>;
 };
 
@@ -57,6 +61,11 @@ const SessionProvider = ({children}: {children: ReactNode}) => {
         }
       },
 
+      async startOver() {
+        await discardUnreadableSession();
+        setState({session: null});
+      },
+
       async signIn({token, user}: SignedIn) {
         const session = {token, userId: user.id};
         await beginSession(session);
@@ -64,6 +73,8 @@ const SessionProvider = ({children}: {children: ReactNode}) => {
           cursor.write(session, user.newestSeq),
           loadDrafts(session),
         ]);
+        // Background work may have cached the last account's reads after its screens had gone.
+        queryClient.clear();
         storeMe(user);
         setState({session});
       },

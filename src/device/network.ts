@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import {watchInFront} from './appState';
 import {serverUrl} from './settings';
 
 // Left alone, NetInfo would probe a Google host.
@@ -6,6 +7,9 @@ NetInfo.configure({
   reachabilityUrl: `${serverUrl}/health`,
   useNativeReachability: false,
 });
+
+// A probe that the background cut short would leave the app offline until the next.
+watchInFront(inFront => inFront && NetInfo.refresh());
 
 /** While a probe is under way the state is unknown, and the last known one stands. */
 export const watchOnline = (listener: (isOnline: boolean) => void) =>

@@ -7,7 +7,7 @@ export type PhotoSource = 'camera' | 'library';
 
 export type Photo = {
   uri: string;
-  /** The picker's full-size copy, which lies beside the compressed one. */
+  /** The file name of the picker's full-size copy. */
   originalName?: string;
 };
 
@@ -68,9 +68,15 @@ export const pickPhoto = async (source: PhotoSource): Promise<Photo | null> => {
 export const deletePhoto = async (photo: Photo) => {
   const path = photo.uri.replace('file://', '');
   const folder = path.slice(0, path.lastIndexOf('/') + 1);
-  const copies = photo.originalName
-    ? [path, folder + photo.originalName]
-    : [path];
+  // From Android 10, the full-size copy of a library photo goes to cache/temp.
+  const folders = new Set([
+    folder,
+    folder.replace(/files\/Pictures\/$/, 'cache/temp/'),
+  ]);
+  const originals = photo.originalName
+    ? [...folders].map(place => place + photo.originalName)
+    : [];
+  const copies = [path, ...originals];
   // Not every platform makes every copy, and a missing one rejects.
   await Promise.allSettled(copies.map(copy => ImagePicker.cleanSingle(copy)));
   photosInUse.delete(photo);

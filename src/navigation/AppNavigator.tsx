@@ -22,9 +22,14 @@ const AccountNavigator = () => {
 
 /** A visitor's stack holds no member's screen, so signing out leaves none behind. */
 const AppNavigator = () => {
-  const {session, error = null, restore} = useSessionState();
+  const {session, error = null, restore, startOver} = useSessionState();
   if (session === undefined) {
-    return <Starting source={{error, isPaused: false, refetch: restore}} />;
+    return (
+      <Starting
+        source={{error, isPaused: false, refetch: restore}}
+        onGiveUp={startOver}
+      />
+    );
   }
   return session ? (
     <AccountNavigator />

@@ -8,6 +8,7 @@ import Header from '../components/Header';
 import MarkAsRead from '../components/MarkAsRead';
 import NotLoaded from '../components/NotLoaded';
 import Credentials from '../components/people/Credentials';
+import ReloadFailure from '../components/ReloadFailure';
 import Screen from '../components/Screen';
 import Outcome, {isWaitingToReapply} from '../components/screening/Outcome';
 import RankCard from '../components/screening/RankCard';
@@ -41,8 +42,9 @@ const ApplicationStatus = ({navigation}: ScreenProps<'ApplicationStatus'>) => {
       header={
         <Header title={rank ? 'Answerer Rank' : 'Apply as an Answerer'} />
       }>
-      <MarkAsRead type="application_result" />
+      <MarkAsRead type="application_result" source={source} />
       <Scroller onRefresh={() => refresh('GET /applications', 'GET /me')}>
+        <ReloadFailure source={source} />
         {rank && <RankCard rank={rank} />}
         {rankReason !== null && (
           <Callout

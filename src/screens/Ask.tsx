@@ -1,5 +1,7 @@
+import {useEffect} from 'react';
 import {useMe} from '../api/account';
 import {DRAFT_NAMES} from '../api/drafts';
+import {refresh} from '../api/queryClient';
 import {useQuestion} from '../api/questions';
 import EmptyState from '../components/EmptyState';
 import Header from '../components/Header';
@@ -12,6 +14,15 @@ import Scroller from '../components/Scroller';
 
 const OpenQuestion = ({questionId}: {questionId: string}) => {
   const question = useQuestion(questionId);
+  const status = question.data?.status ?? 'open';
+
+  // An administrator, or the asker's other phone, may have ended it.
+  useEffect(() => {
+    if (status !== 'open' && status !== 'full') {
+      refresh('GET /me');
+    }
+  }, [status]);
+
   return (
     <>
       <EmptyState

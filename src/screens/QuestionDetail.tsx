@@ -16,6 +16,7 @@ import QuestionBody, {bodyOf} from '../components/question/QuestionBody';
 import QuestionNotes from '../components/question/QuestionNotes';
 import SlotRing from '../components/question/SlotRing';
 import UnsentDraft from '../components/question/UnsentDraft';
+import ReloadFailure from '../components/ReloadFailure';
 import Row from '../components/Row';
 import Screen from '../components/Screen';
 import Scroller from '../components/Scroller';
@@ -57,12 +58,13 @@ const QuestionDetail = ({route: {params}}: ScreenProps<'QuestionDetail'>) => {
           }
         />
       }>
-      <MarkAsRead questionId={questionId} />
+      <MarkAsRead questionId={questionId} source={source} />
       {/* A tapped notification may point this same screen somewhere else. */}
       <Scroller
         key={`${questionId} ${answerId}`}
         scrollRef={scrollRef}
         onRefresh={source.refetch}>
+        <ReloadFailure source={source} />
         {summary && <QuestionBody {...bodyOf(summary)} />}
         {question ? (
           <>
@@ -92,10 +94,15 @@ const QuestionDetail = ({route: {params}}: ScreenProps<'QuestionDetail'>) => {
             <Hint centered>{MEDICAL_DISCLAIMER}</Hint>
           </>
         ) : (
-          <NotLoaded
-            source={source}
-            goneTitle="This question is no longer available"
-          />
+          <>
+            <NotLoaded
+              source={source}
+              goneTitle="This question is no longer available"
+            />
+            {source.error && (
+              <UnsentDraft name={DRAFT_NAMES.answer(questionId)} />
+            )}
+          </>
         )}
       </Scroller>
     </Screen>

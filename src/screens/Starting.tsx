@@ -1,13 +1,19 @@
 import type {ComponentProps} from 'react';
 import {StyleSheet, View} from 'react-native';
+import Button from '../components/Button';
 import NotLoaded from '../components/NotLoaded';
 import Screen from '../components/Screen';
 
+type Props = ComponentProps<typeof NotLoaded> & {onGiveUp?: () => void};
+
 /** Shown until the app knows who, if anyone, is signed in. */
-const Starting = (props: ComponentProps<typeof NotLoaded>) => (
+const Starting = ({source, onGiveUp}: Props) => (
   <Screen>
     <View style={styles.middle}>
-      <NotLoaded {...props} />
+      <NotLoaded source={source} />
+      {source.error && onGiveUp && (
+        <Button kind="link" label="Sign in again" onPress={onGiveUp} />
+      )}
     </View>
   </Screen>
 );

@@ -9,10 +9,12 @@ import Heading from '../components/Heading';
 import Screen from '../components/Screen';
 import Scroller from '../components/Scroller';
 import Text from '../components/Text';
+import {useShowNotice} from '../contexts/NoticeContext';
 import {useSession} from '../contexts/SessionContext';
 
 const Withdrawal = () => {
   const session = useSession();
+  const showNotice = useShowNotice();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Screen header={<Header title="Withdrawal" />}>
@@ -44,7 +46,14 @@ const Withdrawal = () => {
           title="Delete your account for good?"
           message="This can't be undone."
           confirmLabel="Delete account"
-          onConfirm={() => withdrawAccount(session)}
+          onConfirm={() =>
+            withdrawAccount(session).then(() =>
+              showNotice({
+                tone: 'success',
+                message: 'Your account has been deleted.',
+              }),
+            )
+          }
           onClose={() => setIsConfirming(false)}
         />
       )}

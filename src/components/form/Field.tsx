@@ -4,6 +4,7 @@ import Column from '../Column';
 import Hint from '../Hint';
 import Row from '../Row';
 import Text from '../Text';
+import {useAnnouncement} from '../useAnnouncement';
 
 type Props = {
   label?: string;
@@ -14,30 +15,33 @@ type Props = {
 };
 
 /** A control with its label above, and its hint or error below. */
-const Field = ({label, hint, error, counter, children}: Props) => (
-  <Column gap="xs">
-    {label !== undefined && (
-      <Text size="small" bold>
-        {label}
-      </Text>
-    )}
-    {children}
-    {Boolean(error || hint || counter) && (
-      <Row style={styles.under}>
-        <Column fill>
-          {error ? (
-            <Text role="alert" aria-live="polite" size="small" ink="error">
-              {error}
-            </Text>
-          ) : (
-            <Hint>{hint}</Hint>
-          )}
-        </Column>
-        {counter}
-      </Row>
-    )}
-  </Column>
-);
+const Field = ({label, hint, error, counter, children}: Props) => {
+  useAnnouncement(error);
+  return (
+    <Column gap="xs">
+      {label !== undefined && (
+        <Text size="small" bold>
+          {label}
+        </Text>
+      )}
+      {children}
+      {Boolean(error || hint || counter) && (
+        <Row style={styles.under}>
+          <Column fill>
+            {error ? (
+              <Text role="alert" size="small" ink="error">
+                {error}
+              </Text>
+            ) : (
+              <Hint>{hint}</Hint>
+            )}
+          </Column>
+          {counter}
+        </Row>
+      )}
+    </Column>
+  );
+};
 
 export default Field;
 

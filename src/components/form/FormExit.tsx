@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import {useFormState, type Control, type FieldValues} from 'react-hook-form';
 import ConfirmDialog from '../ConfirmDialog';
+import {useCloseScreen} from '../useCloseScreen';
 
 /** Asks before leaving a form that keeps no draft, and leaves by itself once the form is saved. */
 const FormExit = <Typed extends FieldValues, Parsed>({
@@ -14,6 +15,7 @@ const FormExit = <Typed extends FieldValues, Parsed>({
   control: Control<Typed, unknown, Parsed>;
 }) => {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const {isDirty, isSubmitSuccessful} = useFormState({control});
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
@@ -23,9 +25,9 @@ const FormExit = <Typed extends FieldValues, Parsed>({
 
   useEffect(() => {
     if (isSubmitSuccessful) {
-      navigation.goBack();
+      closeScreen();
     }
-  }, [isSubmitSuccessful, navigation]);
+  }, [isSubmitSuccessful, closeScreen]);
 
   return (
     leaving && (

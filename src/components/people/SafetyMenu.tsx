@@ -11,12 +11,14 @@ import Confirmation from '../Confirmation';
 import Dialog from '../Dialog';
 import IconButton from '../IconButton';
 import MenuRow from '../MenuRow';
+import {useCloseScreen} from '../useCloseScreen';
 
 type Props = ReportTarget & {author: Person};
 
 /** Report and Block, for anything that is not one's own. */
 const SafetyMenu = ({author: {id: authorId, nickname}, ...target}: Props) => {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const {userId} = useSession();
   const showNotice = useShowNotice();
   const sendBlock = useBlock();
@@ -34,7 +36,7 @@ const SafetyMenu = ({author: {id: authorId, nickname}, ...target}: Props) => {
     dismissFrom(blockedId);
     showNotice({tone: 'success', message: `${nickname} is blocked.`});
     if (target.targetType !== 'answer') {
-      navigation.goBack();
+      closeScreen();
     }
   };
 

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {
   answerText,
   countCharacters,
@@ -18,6 +17,7 @@ import TextField from '../form/TextField';
 import {useDraftForm} from '../form/useSchemaForm';
 import {useSubmit} from '../form/useSubmit';
 import {ordinal} from '../wording';
+import {useCloseScreen} from '../useCloseScreen';
 import {describeNextSlot} from './nextSlot';
 
 const hasFittingLength = ({body}: {body: string}) => {
@@ -46,7 +46,7 @@ const refusalOf = ({question, answerId, isGone}: Props): ErrorCode | null => {
 
 const AnswerForm = (props: Props) => {
   const {question, answerId} = props;
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showNotice = useShowNotice();
   const submitAnswer = useSubmitAnswer();
   const editAnswer = useEditAnswer();
@@ -72,7 +72,7 @@ const AnswerForm = (props: Props) => {
       });
     }
     form.discardDraft();
-    navigation.goBack();
+    closeScreen();
   });
 
   return (

@@ -1,4 +1,4 @@
-import {useReducer} from 'react';
+import {useEffect, useReducer} from 'react';
 import {useIsFocused} from '@react-navigation/native';
 import {toCharacters} from '@running-q/contract';
 import {readDraft, saveDraft} from '../../api/drafts';
@@ -18,8 +18,16 @@ const UnsentDraft = ({name, posted}: Props) => {
   const [, render] = useReducer(count => count + 1, 0);
   const draft = readDraft<{body?: string; text?: string}>(name);
   const text = toCharacters(draft?.body ?? draft?.text ?? '').join('');
+  const wasPosted = text === posted;
 
-  if (text === '' || text === posted) {
+  // The post arrived though its reply did not, so nothing else has discarded the draft.
+  useEffect(() => {
+    if (wasPosted) {
+      saveDraft(name, null);
+    }
+  }, [wasPosted, name]);
+
+  if (text === '' || wasPosted) {
     return null;
   }
   return (

@@ -4,6 +4,7 @@ import {useApply} from '../../api/screening';
 import {usePhoto} from '../../components/form/usePhoto';
 import {useDraftForm} from '../../components/form/useSchemaForm';
 import {useAction} from '../../components/useAction';
+import {useCloseScreen} from '../../components/useCloseScreen';
 import type {ScreenProps} from '../../navigation/routes';
 import AchievementsStep from './AchievementsStep';
 import {applicationForm, startingFrom} from './applicationForm';
@@ -17,11 +18,9 @@ const FIELDS_BY_STEP = [
   ['expertise', 'ownExpertise'],
 ] as const;
 
-const ApplicationWizard = ({
-  navigation,
-  route,
-}: ScreenProps<'ApplicationWizard'>) => {
+const ApplicationWizard = ({route}: ScreenProps<'ApplicationWizard'>) => {
   const apply = useApply();
+  const closeScreen = useCloseScreen();
   const form = useDraftForm(
     DRAFT_NAMES.application,
     applicationForm,
@@ -50,7 +49,7 @@ const ApplicationWizard = ({
   const send = useAction(
     form.handleSubmit(async body => {
       await apply({body, image: photo});
-      navigation.goBack();
+      closeScreen();
       form.discardDraft();
     }),
   );
