@@ -343,11 +343,14 @@ CREATE TABLE audit_log (
 
 -- The server folds and cuts the text itself, so the tokenizer only splits at spaces.
 -- With an index for its length, a prefix is read newest first and no further than one page needs.
+-- A rowid here is an id negated, since FTS5 reads forwards twice as fast as backwards.
+-- Small pages let it skip most of a common word's entries on the way to a rare word's.
 CREATE VIRTUAL TABLE question_search USING fts5 (
-  tokens, content = '', columnsize = 0, tokenize = 'ascii', prefix = '1 2 3 4 5 6 7 8 9 10'
+  tokens, content = '', columnsize = 0, tokenize = 'ascii', prefix = '1 2 3 4 5 6 7 8 9 10 11 12 13 14 15 16'
 );
+INSERT INTO question_search (question_search, rank) VALUES ('pgsz', 1000);
 
 CREATE VIRTUAL TABLE people_search USING fts5 (
-  tokens, columnsize = 0, tokenize = 'ascii', prefix = '1 2 3 4 5 6 7 8 9 10'
+  tokens, columnsize = 0, tokenize = 'ascii', prefix = '1 2 3 4 5 6 7 8 9 10 11 12 13 14 15 16'
 );
-INSERT INTO people_search (people_search, rank) VALUES ('secure-delete', 1);
+INSERT INTO people_search (people_search, rank) VALUES ('pgsz', 1000), ('secure-delete', 1);

@@ -114,12 +114,12 @@ const DAMAGE = [
   [
     'question is in the search index',
     '9',
-    "INSERT INTO question_search (rowid, tokens) VALUES (9, '§races')",
+    "INSERT INTO question_search (rowid, tokens) VALUES (-9, '§races')",
   ],
   [
     'user is in the search index',
     '3',
-    'DELETE FROM people_search WHERE rowid = 3',
+    'DELETE FROM people_search WHERE rowid = -3',
   ],
 ];
 

@@ -86,12 +86,12 @@ export const INVARIANTS = {
 
   // Every indexed text has a tag, and every tag starts with §.
   'A question is in the search index': differences(
-    `SELECT rowid FROM question_search('"§"*')`,
+    `SELECT -rowid FROM question_search('"§"*')`,
     'SELECT id FROM questions',
   ),
 
   'A user is in the search index as long as they have a profile': differences(
-    'SELECT rowid FROM people_search',
+    'SELECT -rowid FROM people_search',
     'SELECT user_id FROM profiles',
   ),
 };

@@ -3,7 +3,10 @@ import {sql, type Flag} from '../store/sql';
 import type {Tx} from '../store/store';
 import {toIndexedText} from './tokens';
 
-const insertQuestion = sql`INSERT INTO question_search (rowid, tokens) VALUES (CAST(@id AS INTEGER), @tokens)`;
+/** An id's rowid in a search index. Numbers are bound as REAL, and FTS5 seeks only to an INTEGER. */
+export const searchRowid = (id: string) => `-CAST(${id} AS INTEGER)`;
+
+const insertQuestion = sql`INSERT INTO question_search (rowid, tokens) VALUES (${searchRowid('@id')}, @tokens)`;
 
 /** A question's text never changes, so it is indexed once. Visibility is checked when searching. */
 export const indexQuestion = (
@@ -25,8 +28,8 @@ const selectPerson = sql<{text: string} & Record<Group, Flag>>`
   FROM users u JOIN profiles p ON p.user_id = u.id
   WHERE u.id = @id`;
 
-const deletePerson = sql`DELETE FROM people_search WHERE rowid = CAST(@id AS INTEGER)`;
-const insertPerson = sql`INSERT INTO people_search (rowid, tokens) VALUES (CAST(@id AS INTEGER), @tokens)`;
+const deletePerson = sql`DELETE FROM people_search WHERE rowid = ${searchRowid('@id')}`;
+const insertPerson = sql`INSERT INTO people_search (rowid, tokens) VALUES (${searchRowid('@id')}, @tokens)`;
 
 /** Call after any change to a user's nickname, introduction, rank or standing. */
 export const indexPerson = (tx: Tx, id: number) => {

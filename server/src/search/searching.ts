@@ -13,7 +13,7 @@ import {QUESTION_ROW_FIELDS} from '../questions/lists';
 import type {Reader} from '../store/connection';
 import {EMPTY_PAGE, jsonPage, list} from '../store/page';
 import {notBlocked, QUESTION_LISTED} from '../visibility';
-import type {Group} from './indexing';
+import {searchRowid, type Group} from './indexing';
 import {toMatch, wordsOf} from './tokens';
 
 const searchWords = (typed: string) => {
@@ -26,24 +26,23 @@ const searchWords = (typed: string) => {
   return words;
 };
 
-// Numbers are bound as REAL, and FTS5 seeks only to an INTEGER rowid.
-const BEFORE = 'CAST(@before AS INTEGER)';
+const MATCHES_BEFORE_CURSOR = `s.tokens MATCH @match AND s.rowid > ${searchRowid('@before')}`;
 
 const selectQuestions = list<QuestionRow>`
   SELECT q.id, json_object(${QUESTION_ROW_FIELDS})
   FROM question_search s
-  CROSS JOIN questions q ON q.id = s.rowid
+  CROSS JOIN questions q ON q.id = -s.rowid
   CROSS JOIN users u ON u.id = q.author_id
-  WHERE s.tokens MATCH @match AND s.rowid < ${BEFORE} AND ${QUESTION_LISTED}
-  ORDER BY s.rowid DESC`;
+  WHERE ${MATCHES_BEFORE_CURSOR} AND ${QUESTION_LISTED}
+  ORDER BY s.rowid`;
 
 const selectPeople = <Item>(json: string, condition: string) => list<Item>`
   SELECT u.id, ${json}
   FROM people_search s
-  CROSS JOIN users u ON u.id = s.rowid
+  CROSS JOIN users u ON u.id = -s.rowid
   CROSS JOIN profiles p ON p.user_id = u.id
-  WHERE s.tokens MATCH @match AND s.rowid < ${BEFORE} AND ${condition}
-  ORDER BY s.rowid DESC`;
+  WHERE ${MATCHES_BEFORE_CURSOR} AND ${condition}
+  ORDER BY s.rowid`;
 
 const selectAnswerers = selectPeople<Profile>(PROFILE_JSON, notBlocked('u.id'));
 const selectMembers = selectPeople<Member>(MEMBER_JSON, 'TRUE');
