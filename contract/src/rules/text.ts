@@ -1,4 +1,4 @@
-import {splitGraphemes} from 'unicode-segmenter/grapheme';
+import {collectGraphemes} from 'unicode-segmenter/grapheme';
 
 // eslint-disable-next-line no-control-regex
 const CONTROLS = /[\0-\x08\x0e-\x1f\x7f-\x9f]/g;
@@ -14,7 +14,7 @@ export const toCharacters = (text: string): string[] => {
     .replace(WHOLE_OR_HALF_PAIR, '$1')
     .replace(CONTROLS, '')
     .replace(/\r\n?/g, '\n');
-  const characters = [...splitGraphemes(storable)];
+  const characters = collectGraphemes(storable);
   const isInk = (character: string) => !BLANK.test(character);
   return characters.slice(
     characters.findIndex(isInk),
