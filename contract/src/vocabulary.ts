@@ -61,7 +61,6 @@ export const REPORT_REASON_LABELS = {
   dangerous: 'Dangerous advice',
   other: 'Something else',
 } as const;
-export type ReportReason = keyof typeof REPORT_REASON_LABELS;
 export const REPORT_REASONS = keysOf(REPORT_REASON_LABELS);
 
 export const POINT_REASON_LABELS = {

@@ -78,5 +78,3 @@ export const startServer = async (options: ServerOptions) => {
     throw error;
   }
 };
-
-export type RunningServer = Awaited<ReturnType<typeof startServer>>;

@@ -7,7 +7,13 @@ import type {
 import {matchQuery} from '@tanstack/react-query';
 import {callApi} from './client';
 import {useList} from './hooks';
-import {queryClient, refresh, reload, type Pages} from './queryClient';
+import {
+  queryClient,
+  refresh,
+  reload,
+  replaceItems,
+  type Pages,
+} from './queryClient';
 import {QUESTION_LISTS, questionRead} from './questionCache';
 
 export const useNotifications = () => useList('GET /notifications', {});
@@ -30,15 +36,10 @@ export const markRead = async (mark: ReadMark) => {
   queryClient.setQueriesData<Pages<Notification>>(
     {queryKey: ['GET /notifications']},
     list =>
-      list && {
-        ...list,
-        pages: list.pages.map(page => ({
-          ...page,
-          items: page.items.map(item =>
-            isMarkedBy(mark, item) ? {...item, read: true} : item,
-          ),
-        })),
-      },
+      list &&
+      replaceItems(list, item =>
+        isMarkedBy(mark, item) ? {...item, read: true} : item,
+      ),
   );
   refresh('GET /me', 'GET /notifications');
 };

@@ -28,6 +28,18 @@ export const firstPages = <Item>(
   pageParams: pageParams.slice(0, count),
 });
 
+/** The same pages, with each item swapped for what `replace` returns: itself, a changed copy or nothing. */
+export const replaceItems = <Item>(
+  list: Pages<Item>,
+  replace: (item: Item) => Item | Item[],
+): Pages<Item> => ({
+  ...list,
+  pages: list.pages.map(page => ({
+    ...page,
+    items: page.items.flatMap(replace),
+  })),
+});
+
 /** Refetching a list reloads every page it holds, so one scrolled far down waits until the runner is back at its top. */
 export const isCheapToRefetch = ({state: {data}}: {state: {data: unknown}}) =>
   !isPaged(data) || data.pages.length <= 3;

@@ -11,7 +11,7 @@ import {
   type Query,
 } from '@tanstack/react-query';
 import {callApi} from './client';
-import {queryClient, type Pages} from './queryClient';
+import {queryClient, replaceItems, type Pages} from './queryClient';
 
 export const QUESTION_LISTS: Route[] = [
   'GET /questions',
@@ -46,13 +46,10 @@ const replaceRow = (
   for (const query of queryClient.getQueryCache().findAll(inLists)) {
     const list = query.state.data as Pages<QuestionRow> | undefined;
     if (list && findRow(id, list)) {
-      const pages = list.pages.map(page => ({
-        ...page,
-        items: page.items.flatMap(item =>
-          isRowOf(id, item) ? replace(item) : item,
-        ),
-      }));
-      query.setState({data: replaceEqualDeep(list, {...list, pages})});
+      const changed = replaceItems(list, item =>
+        isRowOf(id, item) ? replace(item) : item,
+      );
+      query.setState({data: replaceEqualDeep(list, changed)});
     }
   }
 };

@@ -16,7 +16,6 @@ export const personalBest = z.object({
   distance: z.enum(DISTANCES, 'Choose a distance.'),
   timeSec: raceSeconds,
 });
-export type PersonalBest = z.output<typeof personalBest>;
 
 const ONE_PER_DISTANCE = 'Give each distance one personal best.';
 
